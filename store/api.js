@@ -1,0 +1,33 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { toApiError } from '../services/api/client.js';
+import { selectToken, sessionExpired } from './session/slice.js';
+
+/**
+ * Sends an axios request `config` with the session's token.
+ * Resolves to `{ data }` or `{ error: { status, code, message } }`, and never rejects.
+ */
+export function sendRequest(config) {
+  return async (dispatch, getState, { services }) => {
+    const token = selectToken(getState());
+    const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
+    try {
+      const { data } = await services.api.request({ ...config, headers });
+      return { data };
+    } catch (axiosError) {
+      const error = toApiError(axiosError);
+      // A late refusal of an earlier session's token says nothing about the current one.
+      const isCurrentToken = Boolean(token) && token === selectToken(getState());
+      if (error.code === 'UNAUTHORIZED' && isCurrentToken) dispatch(sessionExpired());
+      return { error };
+    }
+  };
+}
+
+/** Features add their endpoints with `injectEndpoints`. An endpoint's `query` returns an axios request config. */
+export const api = createApi({
+  baseQuery: (config, { dispatch, signal }) => dispatch(sendRequest({ ...config, signal })),
+  endpoints: () => ({}),
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+});

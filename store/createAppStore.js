@@ -1,0 +1,46 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { accountSlice } from './account/slice.js';
+import { api } from './api.js';
+import { networkSlice } from './network.js';
+import { recordsSlice } from './records/slice.js';
+import { responseCacheSlice } from './responseCache.js';
+import { sellersSlice } from './sellers/slice.js';
+import { sessionSlice } from './session/slice.js';
+import { settingsSlice } from './settings.js';
+import { startupSlice } from './startup.js';
+import { createJsonStorage } from './storage/jsonStorage.js';
+import { addPersistenceListeners } from './storage/persistedSlices.js';
+import { storageSlice } from './storage/slice.js';
+
+const rootReducer = combineSlices(
+  accountSlice,
+  api,
+  networkSlice,
+  recordsSlice,
+  responseCacheSlice,
+  sellersSlice,
+  sessionSlice,
+  settingsSlice,
+  startupSlice,
+  storageSlice,
+);
+
+/** Thunks and listeners receive `{ services, jsonStorage }` as their extra argument. */
+export function createAppStore(services) {
+  const extra = { services, jsonStorage: createJsonStorage(services.storage) };
+  const { middleware: listenerMiddleware, startListening } = createListenerMiddleware({ extra });
+  addPersistenceListeners(startListening);
+
+  return configureStore({
+    reducer: rootReducer,
+    // The two development checks would traverse thousands of invoices on every action.
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listenerMiddleware)
+        .concat(api.middleware),
+  });
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sellersSlice = createSlice({ name: 'sellers', initialState: {}, reducers: {} });

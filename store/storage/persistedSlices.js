@@ -1,0 +1,29 @@
+import { settingsRestored, settingsSchema, selectSettings } from '../settings.js';
+import { getDeviceKey } from './keys.js';
+import { writeFailed } from './slice.js';
+
+/** Device-wide state that is read at start-up and written whenever it changes. */
+const PERSISTED_SLICES = [
+  { name: 'settings', schema: settingsSchema, selectValue: selectSettings, createAction: settingsRestored },
+];
+
+export function restorePersistedSlices() {
+  return (dispatch, _getState, { jsonStorage }) =>
+    Promise.all(
+      PERSISTED_SLICES.map(async ({ name, schema, createAction }) => {
+        const { success, data } = schema.safeParse(await jsonStorage.readValue(getDeviceKey(name)));
+        if (success) dispatch(createAction(data));
+      }),
+    );
+}
+
+export function addPersistenceListeners(startListening) {
+  for (const { name, selectValue, createAction } of PERSISTED_SLICES) {
+    startListening({
+      predicate: (action, state, previousState) =>
+        !createAction.match(action) && selectValue(state) !== selectValue(previousState),
+      effect: (_action, { dispatch, getState, extra }) =>
+        extra.jsonStorage.writeValue(getDeviceKey(name), selectValue(getState())).catch(() => dispatch(writeFailed())),
+    });
+  }
+}
