@@ -1,0 +1,63 @@
+import { uniqBy } from 'es-toolkit';
+
+const DIGITS_BY_LOOKALIKE = { O: '0', D: '0', Q: '0', I: '1', L: '1', '|': '1', Z: '2', S: '5', G: '6', B: '8' };
+const LETTERS_BY_LOOKALIKE = { 0: 'Q', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' };
+
+const EXACT_NUMBER_PATTERN = /(?<![A-Za-z\d#])([A-Z]{2})[ -]{0,4}(\d{8})(?![A-Za-z\d]|-\d)/g;
+const DAMAGED_NUMBER_PATTERN =
+  /(?<![A-Z\d#])(?:([A-Z] ?[A-Z])[ .·_~=一-]{0,4}|([A-Z][02568]|[02568][A-Z]) ?-+ ?)((?:[\dODQIL|ZSGB] ?){7}[\dODQIL|ZSGB])(?![A-Z\d])/g;
+const MIN_INTACT_DIGIT_COUNT = 6;
+// These letters label other 8-digit values: "NO 12345678".
+const LABEL_LETTERS = ['NO', 'ID'];
+const OTHER_NUMBER_LABEL_PATTERN = /(?:[訂订][單单]|[單单序卡帳][號号]|[會会][員员]|交易|[載载]具)[^\dA-Z]{0,4}$/;
+const TAX_ID_LABEL_PATTERN = /(?:[編编號号方人話话]|TEL|FAX|NO)[ .:]*$/i;
+const DIGITS_LINE_PATTERN = /^\d{8}$/;
+
+function findUnlabelledMatches(line, pattern) {
+  return [...line.matchAll(pattern)].filter(({ index }) => !OTHER_NUMBER_LABEL_PATTERN.test(line.slice(0, index)));
+}
+
+function findExactNumbers(line) {
+  return findUnlabelledMatches(line, EXACT_NUMBER_PATTERN).map(([, letters, digits]) => letters + digits);
+}
+
+function replaceLookalikes(text, replacements) {
+  return [...text.replaceAll(' ', '')].map((character) => replacements[character] ?? character).join('');
+}
+
+function findRepairedNumbers(line) {
+  return findUnlabelledMatches(line.toUpperCase(), DAMAGED_NUMBER_PATTERN)
+    .filter(([, , , digits]) => digits.replace(/\D/g, '').length >= MIN_INTACT_DIGIT_COUNT)
+    .filter(([matchedText]) => !matchedText.startsWith('TEL'))
+    .map(
+      ([, letters, damagedLetters, digits]) =>
+        replaceLookalikes(letters ?? damagedLetters, LETTERS_BY_LOOKALIKE) +
+        replaceLookalikes(digits, DIGITS_BY_LOOKALIKE),
+    );
+}
+
+/** Handwritten invoices print the letters far enough from the digits to be recognized as separate lines. */
+function findSplitNumbers(lines) {
+  return lines.flatMap((line, index) =>
+    /^[A-Z]{2}[ -]*$/.test(line) && DIGITS_LINE_PATTERN.test(lines[index + 1])
+      ? line.slice(0, 2) + lines[index + 1]
+      : [],
+  );
+}
+
+/** Lists the distinct invoice numbers in normalized `lines` as `{ number, isExact }`, the most reliable first. */
+export function findPrintedNumbers(lines) {
+  const inexactNumbers = [...findSplitNumbers(lines), ...lines.flatMap(findRepairedNumbers)];
+  const candidates = [
+    ...lines.flatMap(findExactNumbers).map((number) => ({ number, isExact: true })),
+    ...inexactNumbers.map((number) => ({ number, isExact: false })),
+  ];
+  return uniqBy(candidates, ({ number }) => number).filter(({ number }) => !LABEL_LETTERS.includes(number.slice(0, 2)));
+}
+
+/** Returns the first line that is 8 digits and does not follow a label, or undefined. */
+export function findUnlabelledDigits(lines) {
+  return lines.find(
+    (line, index) => DIGITS_LINE_PATTERN.test(line) && !TAX_ID_LABEL_PATTERN.test(lines[index - 1] ?? ''),
+  );
+}
