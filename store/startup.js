@@ -28,7 +28,7 @@ export const { selectStartupStatus } = startupSlice.selectors;
  * Resolves to a function that stops the store's timers and subscriptions.
  */
 export function startApp() {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { databaseRef }) => {
     try {
       await Promise.all([dispatch(restorePersistedSlices()), dispatch(restoreSession())]);
       await dispatch(openAccount(selectUser(getState())?.id ?? GUEST_ACCOUNT_ID));
@@ -36,6 +36,7 @@ export function startApp() {
       dispatch(appStarted());
       return () => {
         unsubscribe();
+        databaseRef.current.close();
         dispatch(appStopped());
         dispatch(api.util.resetApiState());
       };

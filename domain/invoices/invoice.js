@@ -19,6 +19,11 @@ export function getInvoiceMonthKey({ date, periodId }) {
   return date ? getMonthKey(date) : getPeriodMonthKeys(periodId)[0];
 }
 
+/** Returns false for the values that stand for a missing field. */
+export function hasValue(fieldValue) {
+  return fieldValue !== null && fieldValue !== '';
+}
+
 function createItem({ name, qty, unitPrice, amount }) {
   return { name, qty: qty ?? null, unitPrice: unitPrice ?? null, amount: amount ?? null };
 }

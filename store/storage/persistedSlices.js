@@ -1,3 +1,6 @@
+import { z } from 'zod';
+import { drawPeriodSchema } from '../../domain/drawPeriod.js';
+import { drawsRestored, selectDraws } from '../draws/slice.js';
 import { settingsRestored, settingsSchema, selectSettings } from '../settings.js';
 import { getDeviceKey } from './keys.js';
 import { writeFailed } from './slice.js';
@@ -5,6 +8,7 @@ import { writeFailed } from './slice.js';
 /** Device-wide state that is read at start-up and written whenever it changes. */
 const PERSISTED_SLICES = [
   { name: 'settings', schema: settingsSchema, selectValue: selectSettings, createAction: settingsRestored },
+  { name: 'draws', schema: z.array(drawPeriodSchema), selectValue: selectDraws, createAction: drawsRestored },
 ];
 
 export function restorePersistedSlices() {
