@@ -6,6 +6,7 @@ import { createInvoice } from '../../domain/invoices/invoice.js';
 import { mergeInvoices } from '../../domain/invoices/merge.js';
 import { EDITABLE_FIELDS, invoiceSchema } from '../../domain/invoices/schema.js';
 import { getPeriodId } from '../../domain/periods.js';
+import { parseBatch } from '../../domain/sync/parseBatch.js';
 import { runTransaction } from '../account/runTransaction.js';
 import { getLiveRecords, getMonthShardName } from '../database/shards.js';
 import { mergeIntoStoredInvoices, readInvoice, readPeriodInvoices, writeInvoices } from './invoiceShards.js';
@@ -114,12 +115,9 @@ export function importInvoices(drafts, { onProgress } = {}) {
     let processedCount = 0;
 
     function mergeDrafts(transaction, periodDrafts) {
-      const invoices = [];
-      for (const draft of periodDrafts) {
-        const { success, data } = invoiceSchema.safeParse(draft);
-        if (success) invoices.push(createInvoice(data, transaction.now));
-        else invalidDrafts.push(draft);
-      }
+      const { records, rejections } = parseBatch(invoiceSchema, periodDrafts);
+      rejections.forEach(({ index }) => invalidDrafts.push(periodDrafts[index]));
+      const invoices = records.map((draft) => createInvoice(draft, transaction.now));
       return mergeIntoStoredInvoices(transaction, invoices);
     }
 
