@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { normalizeCode, normalizeText } from './text.js';
 
 export const RESET_CODE_LENGTH = 6;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;

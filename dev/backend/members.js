@@ -13,7 +13,7 @@ const SEED_DIRECTORY = new URL('../demo/member/', import.meta.url);
 const getDemoPasswordHash = once(() => hashPassword(DEMO_PASSWORD));
 
 /** Creates a member with no data and returns `{ token, user }`. */
-export async function createMember(app, { email, displayName = '小吉' } = {}) {
+export async function createMember(app, { email, displayName = '示範會員' } = {}) {
   const user = await createUser(app.db, {
     email: email ?? `member-${randomBytes(4).toString('hex')}@piaoji.example`,
     displayName,

@@ -4,6 +4,9 @@ import { createUser, findUserByEmail, getPasswordHash } from '../users/queries.j
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession } from './sessions.js';
 
+// Mobile networks put many subscribers behind one IP address, so the strict limits are per e-mail address.
+export const CREDENTIAL_ROUTE_CONFIG = { isPublic: true, rateLimit: { max: 60, timeWindow: '15 minutes' } };
+
 export function getSignInLimit(email) {
   return { key: `sign-in ${email}`, max: 10, windowMs: 15 * 60_000 };
 }

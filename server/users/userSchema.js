@@ -12,3 +12,5 @@ export const userSchema = z.object({
   referralCode: z.string(),
   createdAt: z.iso.datetime(),
 });
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
