@@ -1,0 +1,1 @@
+export { PassbookScreen as default } from '../../screens/passbook/PassbookScreen.js';

@@ -1,0 +1,3 @@
+export function DataBanners() {
+  return null;
+}

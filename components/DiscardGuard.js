@@ -1,0 +1,37 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ConfirmDialog } from './ConfirmDialog.js';
+
+/** Asks before the user leaves a screen whose form, given by its react-hook-form `control`, has unsaved input. */
+export function DiscardGuard({ control }) {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  function discardInput() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <ConfirmDialog
+      isVisible={blockedAction !== null}
+      title={t('discard.title')}
+      message={t('discard.message')}
+      confirmLabel={t('discard.confirm')}
+      cancelLabel={t('discard.cancel')}
+      onConfirm={discardInput}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+/** Each theme overrides tokens of constants/colors.js. */
+export const THEMES = {
+  default: { light: {}, dark: {} },
+};

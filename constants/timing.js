@@ -1,0 +1,3 @@
+export const TRANSITION_MS = 220;
+export const TOAST_MS = 3000;
+export const ACTION_TOAST_MS = 7000;

@@ -1,0 +1,3 @@
+export function CameraSection() {
+  return null;
+}

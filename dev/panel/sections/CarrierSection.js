@@ -1,0 +1,3 @@
+export function CarrierSection() {
+  return null;
+}

@@ -1,0 +1,38 @@
+import androidPreset from 'jest-expo/android/jest-preset.js';
+import iosPreset from 'jest-expo/ios/jest-preset.js';
+
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@bwip-js',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'immer',
+  'react-redux',
+];
+
+function createProject({ watchPlugins, ...preset }) {
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/__tests__/{acceptance,components,screens,services,widgets}/**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupApp.js'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^@bwip-js/react-native$': '<rootDir>/node_modules/@bwip-js/react-native/dist/bwip-js-rn.mjs',
+      // The React Native build needs a native XMLHttpRequest; the Node build reaches the test server.
+      '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    },
+  };
+}
+
+export default {
+  projects: [createProject(iosPreset), createProject(androidPreset)],
+  // The first test of a run transforms the whole app.
+  testTimeout: 240_000,
+  workerIdleMemoryLimit: '2GB',
+};

@@ -1,0 +1,3 @@
+export function BarcodeScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PushRow() {
+  return null;
+}

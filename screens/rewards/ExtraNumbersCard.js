@@ -1,0 +1,3 @@
+export function ExtraNumbersCard() {
+  return null;
+}

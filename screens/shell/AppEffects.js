@@ -1,0 +1,13 @@
+import { useChainStores } from '../../hooks/useChainStores.js';
+import { useNotificationLinks } from '../../hooks/useNotificationLinks.js';
+import { usePushEvents } from '../../hooks/usePushEvents.js';
+import { useWidgetUpdates } from '../../hooks/useWidgetUpdates.js';
+
+/** Runs the effects that last as long as the app, in a leaf component so that they re-render no screen. */
+export function AppEffects() {
+  useChainStores();
+  useNotificationLinks();
+  usePushEvents();
+  useWidgetUpdates();
+  return null;
+}

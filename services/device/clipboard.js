@@ -1,0 +1,5 @@
+import * as Clipboard from 'expo-clipboard';
+
+export function createClipboard() {
+  return { copyText: (text) => Clipboard.setStringAsync(text) };
+}

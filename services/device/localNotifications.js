@@ -1,0 +1,74 @@
+import * as Notifications from 'expo-notifications';
+
+const CHANNEL_ID = 'default';
+
+function toPermissionStatus({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+// Android needs a channel before it shows a notification or the permission prompt. This does nothing on iOS.
+function createChannel() {
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Piaoji 票吉',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function scheduleNotification({ id, title, body, url }, trigger) {
+  return Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { url } },
+    trigger: { channelId: CHANNEL_ID, ...trigger },
+  });
+}
+
+/** A notification is `{ id, title, body, url }`; `url` is the route that a tap opens. */
+export function createLocalNotifications() {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    /** Resolves to `granted`, `undetermined` (the prompt can be shown) or `denied` (only Settings can change it). */
+    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+
+    async requestPermission() {
+      await createChannel();
+      return toPermissionStatus(await Notifications.requestPermissionsAsync());
+    },
+
+    async showNotification(notification) {
+      await createChannel();
+      await scheduleNotification(notification);
+    },
+
+    /** Replaces every scheduled notification with `notifications`, each due at its `timestampMs`. */
+    async replaceSchedule(notifications) {
+      await createChannel();
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      for (const notification of notifications) {
+        const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: notification.timestampMs };
+        await scheduleNotification(notification, trigger);
+      }
+    },
+
+    /** Calls `listener(url)` for each tap, including one that launched the app. Returns a function that unsubscribes. */
+    subscribeToTaps(listener) {
+      function handleResponse({ notification }) {
+        Notifications.clearLastNotificationResponse();
+        listener(notification.request.content.data.url);
+      }
+
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,9 @@
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+export function createSharing() {
+  return {
+    shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+    shareText: (message) => Share.share({ message }),
+  };
+}
