@@ -7,6 +7,7 @@ import { seedDevice } from '../../dev/seedDevice.js';
 import { getTaipeiDate } from '../../domain/dates.js';
 import { createAppStore } from '../../store/createAppStore.js';
 import { selectStartupStatus, startApp } from '../../store/startup.js';
+import { routeContext } from './routeContext.js';
 
 async function launchApp(services, route) {
   const store = createAppStore(services);
