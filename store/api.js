@@ -23,6 +23,15 @@ export function sendRequest(config) {
   };
 }
 
+/** Resolves to the response body of the axios request `config`, or rejects with its `{ status, code, message }`. */
+export function requestData(config) {
+  return async (dispatch) => {
+    const { data, error } = await dispatch(sendRequest(config));
+    if (error) throw Object.assign(new Error(error.message), error);
+    return data;
+  };
+}
+
 /** Features add their endpoints with `injectEndpoints`. An endpoint's `query` returns an axios request config. */
 export const api = createApi({
   baseQuery: (config, { dispatch, signal }) => dispatch(sendRequest({ ...config, signal })),

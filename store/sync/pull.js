@@ -81,7 +81,8 @@ export function pullChanges(database, requestSync) {
     do {
       page = await dispatch(pullPage(database, requestSync));
       receivedCount += sumBy(['invoices', ...RECORD_KINDS], (kind) => page[kind].length);
-      if (isRestore) dispatch(restoreProgressed({ receivedCount, totalCount: receivedCount + page.remainingCount }));
+      if (isRestore && page.hasMore)
+        dispatch(restoreProgressed({ receivedCount, totalCount: receivedCount + page.remainingCount }));
     } while (page.hasMore);
   };
 }

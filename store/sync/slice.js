@@ -1,10 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { sumBy } from 'es-toolkit';
-import { accountOpened, selectAccountId, selectIsGuestAccount, selectManifest } from '../account/slice.js';
+import { accountOpened, selectAccountId, selectManifest } from '../account/slice.js';
 import { selectIsOnline } from '../network.js';
 import { selectToken, selectUser } from '../session/slice.js';
 
-const initialState = { isSyncing: false, failureCount: 0, restoreProgress: null };
+const initialState = { isSyncing: false, failureCount: 0, error: null, restoreProgress: null };
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -12,8 +12,7 @@ export const syncSlice = createSlice({
   reducers: {
     syncStarted: (state) => ({ ...state, isSyncing: true }),
     syncSucceeded: () => initialState,
-    /** The payload is the error, as `{ status, code, message }`. */
-    syncFailed: (state) => ({ ...initialState, failureCount: state.failureCount + 1 }),
+    syncFailed: (state, { payload: error }) => ({ ...initialState, error, failureCount: state.failureCount + 1 }),
     restoreProgressed: (state, { payload: restoreProgress }) => ({ ...state, restoreProgress }),
   },
   extraReducers: (builder) => builder.addCase(accountOpened, () => initialState),
@@ -21,17 +20,23 @@ export const syncSlice = createSlice({
 
 export const { syncStarted, syncSucceeded, syncFailed, restoreProgressed } = syncSlice.actions;
 
+/** Returns the `{ status, code, message }` of the last sync if it failed, or null. */
+export function selectSyncError(state) {
+  return state.sync.error;
+}
+
 /** Returns true when the session's token belongs to the open account. */
 export function selectIsAuthorized(state) {
   return Boolean(selectToken(state)) && selectUser(state)?.id === selectAccountId(state);
 }
 
 function selectActivityStatus(state) {
-  if (selectIsGuestAccount(state)) return 'off';
-  if (!selectIsAuthorized(state)) return 'expired';
+  // While the user signs in or out, the session and the open account differ for a moment.
+  if (selectUser(state)?.id !== selectAccountId(state)) return 'off';
+  if (!selectToken(state)) return 'expired';
   if (!selectIsOnline(state)) return 'offline';
   if (state.sync.isSyncing) return 'syncing';
-  return state.sync.failureCount > 0 ? 'error' : null;
+  return selectSyncError(state) ? 'error' : null;
 }
 
 /**
@@ -42,9 +47,9 @@ function selectActivityStatus(state) {
 export const selectSyncState = createSelector(
   [selectActivityStatus, selectManifest, (state) => state.sync.restoreProgress],
   (activityStatus, { shards, lastSyncedAt }, restoreProgress) => {
-    const queuedCount = sumBy(Object.values(shards), (entry) => entry.pendingCount);
     const rejectedCount = sumBy(Object.values(shards), (entry) => entry.rejectedCount);
-    const status = activityStatus ?? (queuedCount > 0 || !lastSyncedAt ? 'pending' : 'synced');
-    return { status, pendingCount: queuedCount + rejectedCount, rejectedCount, lastSyncedAt, restoreProgress };
+    const pendingCount = sumBy(Object.values(shards), (entry) => entry.pendingCount) + rejectedCount;
+    const status = activityStatus ?? (pendingCount > 0 || !lastSyncedAt ? 'pending' : 'synced');
+    return { status, pendingCount, rejectedCount, lastSyncedAt, restoreProgress };
   },
 );

@@ -1,5 +1,5 @@
 import { runTransaction } from '../account/runTransaction.js';
-import { sendRequest } from '../api.js';
+import { requestData } from '../api.js';
 import { getRecordKind, setQueueState } from '../database/shards.js';
 import { selectIsOnline } from '../network.js';
 import { pullChanges } from './pull.js';
@@ -15,9 +15,7 @@ function runSync() {
     async function requestSync(config) {
       // Checked before every request: one account's records must never be sent with another's token.
       if (!canSync()) throw new Error('The session changed during the sync');
-      const { data, error } = await dispatch(sendRequest({ url: '/sync', ...config }));
-      if (error) throw Object.assign(new Error(error.message), error);
-      return data;
+      return dispatch(requestData({ url: '/sync', ...config }));
     }
 
     dispatch(syncStarted());
