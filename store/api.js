@@ -1,5 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { toApiError } from '../services/api/client.js';
+import { toApiError } from '../services/api/toApiError.js';
 import { selectToken, sessionExpired } from './session/slice.js';
 
 /**
