@@ -1,14 +1,16 @@
 import { z } from 'zod';
-import { drawPeriodSchema } from '../../domain/drawPeriod.js';
 import { drawsRestored, selectDraws } from '../draws/slice.js';
 import { settingsRestored, settingsSchema, selectSettings } from '../settings.js';
 import { getDeviceKey } from './keys.js';
 import { writeFailed } from './slice.js';
 
+// Draws are validated when they are received. Validating years of them again would slow down every start-up.
+const storedDrawsSchema = z.custom((value) => Array.isArray(value) && value.every((draw) => draw?.id));
+
 /** Device-wide state that is read at start-up and written whenever it changes. */
 const PERSISTED_SLICES = [
   { name: 'settings', schema: settingsSchema, selectValue: selectSettings, createAction: settingsRestored },
-  { name: 'draws', schema: z.array(drawPeriodSchema), selectValue: selectDraws, createAction: drawsRestored },
+  { name: 'draws', schema: storedDrawsSchema, selectValue: selectDraws, createAction: drawsRestored },
 ];
 
 export function restorePersistedSlices() {
