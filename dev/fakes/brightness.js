@@ -1,3 +1,11 @@
 export function createFakeBrightness() {
-  return {};
+  const holders = new Set();
+  return {
+    acquireMaximum() {
+      const holder = Symbol('holder');
+      holders.add(holder);
+      return () => holders.delete(holder);
+    },
+    getIsAtMaximum: () => holders.size > 0,
+  };
 }

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { normalizeText } from '../text.js';
+
+export const MOBILE_BARCODE_CARD_TYPE = '3J0002';
+
+const MAX_VERIFY_CODE_LENGTH = 64;
+
+/** Unlike in other codes, a dash is part of a mobile barcode. Keyboards substitute typographic dashes and "。". */
+function normalizeMobileBarcode(text) {
+  return normalizeText(text)
+    .replace(/\s/g, '')
+    .replace(/[‐‑‒–—−ー]/g, '-')
+    .replaceAll('。', '.')
+    .toUpperCase();
+}
+
+export const mobileBarcodeSchema = z
+  .string('MOBILE_BARCODE_INVALID')
+  .overwrite(normalizeMobileBarcode)
+  .regex(/^\/[0-9A-Z.+-]{7}$/, 'MOBILE_BARCODE_INVALID');
+
+/** The Ministry has changed the format of verification codes over time, so only the platform can reject one. */
+export const verifyCodeSchema = z.string().overwrite(normalizeText).max(MAX_VERIFY_CODE_LENGTH, 'VERIFY_CODE_WRONG');
+
+/** An empty or omitted `verifyCode` saves the barcode for display only. */
+export const barcodeSetupSchema = z.object({ code: mobileBarcodeSchema, verifyCode: verifyCodeSchema.optional() });

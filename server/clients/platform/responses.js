@@ -1,0 +1,71 @@
+// The platform sends each scalar as a string or as a JSON number or boolean, depending on endpoint and version.
+import { parseAmount } from '../../../domain/amounts.js';
+import { getTaipeiDate, parseDate } from '../../../domain/dates.js';
+import { MAX_STORE_NAME_LENGTH } from '../../../domain/invoices/schema.js';
+
+const VOID_STATUS_PATTERN = /作廢|註銷/;
+const NO_BUYER_PATTERN = /^0*$/;
+
+function parseText(value) {
+  return String(value ?? '')
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
+}
+
+function parseNumber(value) {
+  return parseAmount(parseText(value).replace(/^(?<sign>-?)\./, '$<sign>0.'));
+}
+
+/** In the object form, `year` and `month` have two documented meanings, so only `time` is used. */
+function parseInvoiceDate(invDate) {
+  const timestampMs = Number(invDate?.time);
+  return timestampMs ? getTaipeiDate(timestampMs) : parseDate(parseText(invDate));
+}
+
+function parseItem({ description, quantity, unitPrice, amount }) {
+  return {
+    name: parseText(description),
+    qty: parseNumber(quantity),
+    unitPrice: parseNumber(unitPrice),
+    amount: parseNumber(amount),
+  };
+}
+
+function parseInvoiceHeader(row) {
+  const buyerId = parseText(row.buyerBan);
+  return {
+    number: parseText(row.invNum),
+    date: parseInvoiceDate(row.invDate),
+    amount: parseNumber(row.amount),
+    currency: parseText(row.currency).toUpperCase() || null,
+    sellerId: parseText(row.sellerBan) || null,
+    buyerId: NO_BUYER_PATTERN.test(buyerId) ? null : buyerId,
+    storeName: parseText(row.sellerName).slice(0, MAX_STORE_NAME_LENGTH) || null,
+    sellerAddress: parseText(row.sellerAddress) || null,
+    isVoid: VOID_STATUS_PATTERN.test(row.invStatus),
+  };
+}
+
+/** Parses a row of carrierInvChk. */
+export function parseCarrierInvoice(row) {
+  return {
+    ...parseInvoiceHeader(row),
+    isDonated: ['1', 'true'].includes(parseText(row.donateMark)),
+    cardType: parseText(row.cardType),
+    hiddenId: parseText(row.cardNo),
+  };
+}
+
+/** Parses the body of qryInvDetail or carrierInvDetail. Returns null when it has no items, which still has code 200. */
+export function parseInvoiceDetail(body) {
+  return body.details?.length > 0 ? { ...parseInvoiceHeader(body), items: body.details.map(parseItem) } : null;
+}
+
+/** Parses a row of qryCarrierAgg. */
+export function parseLinkedCarrier(row) {
+  return {
+    cardType: parseText(row.carrierType),
+    hiddenId: parseText(row.carrierId2),
+    name: parseText(row.carrierName),
+  };
+}
