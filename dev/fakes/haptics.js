@@ -1,3 +1,9 @@
 export function createFakeHaptics() {
-  return {};
+  const playedEffects = [];
+  return {
+    playedEffects,
+    async play(name) {
+      playedEffects.push(name);
+    },
+  };
 }

@@ -1,3 +1,9 @@
 export function createFakeSound() {
-  return {};
+  const playedSounds = [];
+  return {
+    playedSounds,
+    async play(name) {
+      playedSounds.push(name);
+    },
+  };
 }

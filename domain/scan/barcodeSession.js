@@ -4,6 +4,7 @@ import { classifyBarcode } from './classifyBarcode.js';
 import { findCodePairs } from './codePairs.js';
 import { parseInvoiceQr } from './invoiceQr.js';
 
+export const INVOICE_BARCODE_TYPES = ['qr', 'code39'];
 /** A code that is not reported for this long has left the view. expo-camera repeats a still code every 500 ms. */
 export const VISIBILITY_TIMEOUT_MS = 1500;
 const RIGHT_CODE_HINT_DELAY_MS = 2000;

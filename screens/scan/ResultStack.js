@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Banner } from '../../components/Banner.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { EarlierResultChip, LatestResultChip } from './ResultChips.js';
+
+// In a shorter window, a third chip would cover the frame.
+const TALL_WINDOW_HEIGHT = 760;
+
+/** The most recent results, the latest at the bottom. Failed saves stay visible until they succeed. */
+export function ResultStack({ scanResults: { results, failedDrafts, retryFailedDrafts } }) {
+  const { t } = useTranslation('scan');
+  const { formatInvoiceNumber } = useFormatters();
+  const { height } = useWindowDimensions();
+  const [latestResult, ...earlierResults] = results.slice(0, height >= TALL_WINDOW_HEIGHT ? 3 : 2);
+  return (
+    <>
+      {latestResult && (
+        <View style={styles.stack}>
+          <LatestResultChip key={latestResult.key} result={latestResult} />
+          {earlierResults.map((result, index) => (
+            <EarlierResultChip key={result.key} result={result} depth={index + 1} />
+          ))}
+        </View>
+      )}
+      {failedDrafts.length > 0 && (
+        <Banner
+          tone="red"
+          icon="alert-circle-outline"
+          message={t('saveFailed', { count: failedDrafts.length, number: formatInvoiceNumber(failedDrafts[0].number) })}
+          action={{ label: t('common:retry'), onPress: retryFailedDrafts }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flexDirection: 'column-reverse', gap: 6 },
+});

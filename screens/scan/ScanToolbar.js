@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GlassSurface } from '../../components/GlassSurface.js';
+import { IconButton } from '../../components/IconButton.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { TorchButton } from '../../components/TorchButton.js';
+import { RADII, SPACING } from '../../constants/layout.js';
+import { computeTally } from '../../domain/scan/scanOutcome.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+
+function Tally({ results }) {
+  const { t } = useTranslation('scan');
+  const { formatMoney } = useFormatters();
+  const { invoiceCount, prizeTotal } = computeTally(results);
+  const hasPrize = prizeTotal > 0;
+  return (
+    <GlassSurface style={styles.tally} onPress={hasPrize ? () => router.push('/wins') : undefined}>
+      <Text variant="section" isNumeric style={styles.tallyText}>
+        {t('tally.count', { count: invoiceCount })}
+        {hasPrize && ' · '}
+        {hasPrize && (
+          <Text variant="section" color="goldText" isNumeric>
+            {t('tally.prize', { amount: formatMoney(prizeTotal) })}
+          </Text>
+        )}
+      </Text>
+    </GlassSurface>
+  );
+}
+
+export function ScanToolbar({ results, cameraState, isReadingPhotos, onChoosePhotos }) {
+  const { t } = useTranslation('scan');
+  return (
+    <Row gap={SPACING.sm}>
+      <View style={styles.tallySlot}>
+        <Tally results={results} />
+      </View>
+      <IconButton
+        variant="glass"
+        icon="keypad-outline"
+        label={t('checkByKeypad')}
+        onPress={() => router.push('/manual-entry?mode=check')}
+      />
+      <IconButton
+        variant="glass"
+        icon="images-outline"
+        label={t('choosePhotos')}
+        isDisabled={isReadingPhotos}
+        onPress={onChoosePhotos}
+      />
+      <TorchButton cameraState={cameraState} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tallySlot: { flex: 1, alignItems: 'flex-start' },
+  tally: { maxWidth: '100%', paddingHorizontal: SPACING.md, paddingVertical: 0, borderRadius: RADII.card },
+  tallyText: { flexShrink: 1 },
+});
