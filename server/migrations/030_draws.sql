@@ -1,0 +1,18 @@
+-- Up Migration
+create table draws (
+  id text collate "C" primary key,
+  draw_date date not null,
+  special text not null,
+  grand text not null,
+  first text[] not null,
+  extra_sixth text[] not null,
+  claim_start date not null,
+  claim_end date not null
+);
+
+create table app_extra_numbers (
+  month_key text primary key,
+  period_id text collate "C" not null,
+  numbers text[] not null,
+  drawn_at timestamptz not null default now()
+);
