@@ -2,9 +2,10 @@ import { groupBy, orderBy, pick } from 'es-toolkit';
 import { getTaipeiDate, getTaipeiTimestamp } from '../../domain/dates.js';
 import { addPeriods, getDrawDate, getNextDrawPeriodId } from '../../domain/periods.js';
 import { createDrawFeeds } from '../clients/drawFeeds.js';
+import { createPlatformClient } from '../clients/platform/createPlatformClient.js';
 import { findDraw } from './queries.js';
 import { storeWinningList } from './storeWinningList.js';
-import { hasConsistentClaimWindow } from './winningList.js';
+import { hasConsistentClaimWindow, parsePlatformList } from './winningList.js';
 
 const DRAW_HOUR = 13;
 const OLDEST_ARCHIVED_PERIOD_ID = '10105-06';
@@ -15,16 +16,25 @@ export function getDuePeriodId(timestampMs) {
   return timestampMs >= getTaipeiTimestamp(getDrawDate(periodId), DRAW_HOUR) ? periodId : addPeriods(periodId, -1);
 }
 
+async function fetchPlatformList({ config, log }, periodId) {
+  if (!config.platformAppId) return null;
+  const response = await createPlatformClient({ config, log }).getWinningList(periodId);
+  return response && parsePlatformList(response);
+}
+
 /** Returns the lists of every source that answers, most authoritative first. */
-async function fetchRecentLists({ config, log }) {
-  const feeds = createDrawFeeds(config);
+async function fetchRecentLists(app) {
+  const duePeriodId = getDuePeriodId(Date.now());
+  const feeds = createDrawFeeds(app.config);
   const results = await Promise.allSettled([
+    fetchPlatformList(app, duePeriodId),
+    fetchPlatformList(app, addPeriods(duePeriodId, -1)),
     feeds.fetchRssLists(),
     feeds.fetchPageList('index.html'),
     feeds.fetchPageList('lastNumber.html'),
   ]);
   for (const { reason } of results) {
-    if (reason) log.warn({ err: reason }, 'source of winning numbers failed');
+    if (reason) app.log.warn({ err: reason }, 'source of winning numbers failed');
   }
   return results.flatMap(({ value }) => value ?? []).filter(({ id }) => id);
 }

@@ -36,7 +36,9 @@ function renderRows(draw) {
 
 /** Like the real pages, it names both periods and has its table twice. */
 function renderPage(draws, drawIndex) {
-  const links = PAGE_FILE_NAMES.map((fileName, index) => `<a href="${fileName}">${formatPeriod(draws[index], '-')}</a>`);
+  const links = PAGE_FILE_NAMES.map(
+    (fileName, index) => `<a href="${fileName}">${formatPeriod(draws[index], '-')}</a>`,
+  );
   return `<nav>${links.join('')}</nav>${`<table>${renderRows(draws[drawIndex])}</table>`.repeat(2)}`;
 }
 
