@@ -23,6 +23,8 @@ export default async function registerSyncRoutes(app) {
         querystring: changesQuerySchema,
         response: { 200: changesSchema },
       },
+      // The response schema is documentation only: one stored row that failed it would block every download.
+      serializerCompiler: () => JSON.stringify,
     },
     async ({ userId, query }) => ({
       ...(await readChanges(app.db, userId, Number(query.since))),

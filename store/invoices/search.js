@@ -1,4 +1,4 @@
-import { chunk, delay } from 'es-toolkit';
+import { chunk, delay, intersection } from 'es-toolkit';
 import { buildSearchText, parseSearchTerms } from '../../domain/invoices/searchText.js';
 import { listMonthEntries } from '../database/manifest.js';
 import { getLiveRecords } from '../database/shards.js';
@@ -10,25 +10,38 @@ const INDEX_CHUNK_SIZE = 250;
 /** By a month's invoice array, which is replaced whenever the month changes. */
 const indexesByInvoices = new WeakMap();
 
+/** An index is one string with a line for each invoice, so that a search is one native scan of it. */
 async function getSearchIndex(invoices, resolveSeller) {
   const cachedIndex = indexesByInvoices.get(invoices);
   if (cachedIndex?.resolveSeller === resolveSeller) return cachedIndex;
 
-  const texts = [];
+  const lines = [];
+  const invoicesByLineEnd = new Map();
+  let textLength = 0;
   for (const invoiceChunk of chunk(invoices, INDEX_CHUNK_SIZE)) {
     // Yields to the event loop, so that key presses are handled while the index is built.
     await delay(0);
-    texts.push(...invoiceChunk.map((invoice) => buildSearchText(invoice, resolveSeller(invoice).storeName)));
+    for (const invoice of invoiceChunk) {
+      const line = `${buildSearchText(invoice, resolveSeller(invoice).storeName)}\n`;
+      lines.push(line);
+      textLength += line.length;
+      invoicesByLineEnd.set(textLength - 1, invoice);
+    }
   }
-  const index = { resolveSeller, texts };
+  const index = { resolveSeller, text: lines.join(''), invoicesByLineEnd };
   indexesByInvoices.set(invoices, index);
   return index;
 }
 
-function findMatches(invoices, texts, [firstTerm, ...otherTerms]) {
-  return invoices.filter(
-    (_invoice, index) => texts[index].includes(firstTerm) && otherTerms.every((term) => texts[index].includes(term)),
-  );
+function findMatches({ text, invoicesByLineEnd }, term) {
+  const matches = [];
+  let offset = text.indexOf(term);
+  while (offset !== -1) {
+    const lineEnd = text.indexOf('\n', offset);
+    matches.push(invoicesByLineEnd.get(lineEnd));
+    offset = text.indexOf(term, lineEnd);
+  }
+  return matches;
 }
 
 /**
@@ -46,8 +59,9 @@ export function searchInvoices(query, signal) {
     for (const { name } of listMonthEntries(database.getManifest().shards)) {
       if (signal?.aborted) break;
       const invoices = getLiveRecords(await database.readShard(name));
-      const { texts } = await getSearchIndex(invoices, resolveSeller);
-      matchesByMonth.push(findMatches(invoices, texts, terms));
+      const index = await getSearchIndex(invoices, resolveSeller);
+      const matchesByTerm = terms.map((term) => findMatches(index, term));
+      matchesByMonth.push(matchesByTerm.reduce((first, second) => intersection(first, second)));
     }
     return matchesByMonth.flat();
   };
