@@ -1,0 +1,24 @@
+import { api } from '../api.js';
+
+export const REWARD_TAGS = ['Tasks', 'Offers', 'Coins', 'Shop', 'Orders', 'Pet'];
+
+export const rewardsApi = api.enhanceEndpoints({ addTagTypes: REWARD_TAGS }).injectEndpoints({
+  endpoints: (build) => ({
+    getTasks: build.query({ query: () => ({ url: '/tasks' }), providesTags: ['Tasks'] }),
+    getReferral: build.query({ query: () => ({ url: '/referral' }), providesTags: ['Tasks'] }),
+    getOffers: build.query({ query: () => ({ url: '/offers' }), providesTags: ['Offers'] }),
+    getShop: build.query({ query: () => ({ url: '/shop' }), providesTags: ['Shop'] }),
+    getOrders: build.query({ query: () => ({ url: '/orders' }), providesTags: ['Orders'] }),
+    getPet: build.query({ query: () => ({ url: '/pet' }), providesTags: ['Pet'] }),
+    getExtraDraws: build.query({ query: () => ({ url: '/extra-draws' }) }),
+    getExtraWins: build.query({ query: () => ({ url: '/extra-wins' }), providesTags: ['Coins'] }),
+    getLedger: build.infiniteQuery({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor ?? undefined },
+      query: ({ pageParam }) => ({ url: '/coins/ledger', params: { before: pageParam } }),
+      providesTags: ['Coins'],
+    }),
+  }),
+});
+
+export const { getExtraDraws, getExtraWins, getLedger, getOffers, getOrders, getPet, getReferral, getShop, getTasks } =
+  rewardsApi.endpoints;
