@@ -13,9 +13,10 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
 ];
 
-function createProject({ watchPlugins, ...preset }) {
+function createProject(displayName, { watchPlugins, ...preset }) {
   return {
     ...preset,
+    displayName,
     testMatch: ['<rootDir>/__tests__/{acceptance,components,screens,services,widgets}/**/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupApp.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -31,7 +32,7 @@ function createProject({ watchPlugins, ...preset }) {
 }
 
 export default {
-  projects: [createProject(iosPreset), createProject(androidPreset)],
+  projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
   // The first test of a run transforms the whole app.
   testTimeout: 240_000,
   workerIdleMemoryLimit: '2GB',
