@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
@@ -12,7 +12,7 @@ import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
-function SheetOverlay({ title, onClose, children }) {
+function SheetOverlay({ title, isForm, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,7 +30,7 @@ function SheetOverlay({ title, onClose, children }) {
       <Animated.View entering={FadeIn.duration(TRANSITION_MS)} style={StyleSheet.absoluteFill}>
         <Pressable
           aria-hidden
-          onPress={() => onClose()}
+          onPress={isForm ? Keyboard.dismiss : () => onClose()}
           style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
         />
       </Animated.View>
@@ -60,6 +60,7 @@ function SheetOverlay({ title, onClose, children }) {
 
 /**
  * A modal sheet for menus, pickers and short forms. Its children are mounted only while it is visible.
+ * With `isForm`, a tap outside only hides the keyboard, so that it discards no input.
  * Keep the state of a text input in a child: props reach a portal one render late, which interrupts an IME.
  */
 export function BottomSheet({ isVisible, ...props }) {

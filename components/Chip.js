@@ -4,13 +4,18 @@ import { useTheme } from '../contexts/ThemeContext.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-export function Chip({ label, isSelected = false, onPress }) {
+export function Chip({ label, isSelected = false, onPress, style }) {
   const { colors } = useTheme();
   const surfaceColors = isSelected
     ? { backgroundColor: colors.text, borderColor: colors.text }
     : { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <Touchable aria-selected={isSelected} hitSlop={SPACING.xs} onPress={onPress} style={[styles.chip, surfaceColors]}>
+    <Touchable
+      aria-selected={isSelected}
+      hitSlop={SPACING.xs}
+      onPress={onPress}
+      style={[styles.chip, surfaceColors, style]}
+    >
       <Text weight={isSelected ? '600' : '500'} color={isSelected ? 'background' : 'text'} style={styles.label}>
         {label}
       </Text>

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { normalizeText } from './text.js';
 
 export const MAX_AMOUNT = 9_999_999;
@@ -13,4 +14,10 @@ export function parseAmount(text) {
 
 export function roundToCents(amount) {
   return Math.round(amount * 100) / 100;
+}
+
+/** Returns the part of an invoice's total that its items do not account for: negative for an omitted discount. */
+export function getUnlistedAmount({ amount, items }) {
+  if (amount === null || items.length === 0) return 0;
+  return roundToCents(amount - sumBy(items, (item) => item.amount ?? 0));
 }

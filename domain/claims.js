@@ -1,4 +1,5 @@
 // Rules of the Uniform Invoice Award Regulations (統一發票給獎辦法) for claiming a prize.
+import { keyBy, sortBy, sumBy } from 'es-toolkit';
 import { countDaysBetween } from './dates.js';
 import { computeClaimWindow } from './periods.js';
 
@@ -31,9 +32,9 @@ export function computePayout(prizeAmount) {
   return { withholdingTax, stampTax, netAmount: prizeAmount - withholdingTax - stampTax };
 }
 
-/** Lists the kinds of counter that pay `prizeAmount`, most convenient first. */
-export function getClaimLocations(prizeAmount) {
-  return Object.keys(MAX_AMOUNT_BY_LOCATION).filter((location) => prizeAmount <= MAX_AMOUNT_BY_LOCATION[location]);
+/** Returns the most convenient kind of counter that pays `prizeAmount`. The kinds after it also pay. */
+export function getClaimLocation(prizeAmount) {
+  return Object.keys(MAX_AMOUNT_BY_LOCATION).find((location) => prizeAmount <= MAX_AMOUNT_BY_LOCATION[location]);
 }
 
 function getClaimStatus(invoice, claimEnd, today) {
@@ -57,4 +58,34 @@ export function getClaim(invoice, drawPeriod, today) {
     hasStarted: today >= claimStart,
     daysLeft: countDaysBetween(today, claimEnd),
   };
+}
+
+export function isCloudInvoice(invoice) {
+  return invoice.source === 'carrier';
+}
+
+/**
+ * Returns the one result that the user sees for an invoice: `void`, `donated`, a claim status of `getClaim`,
+ * `cloudUnchecked` (no ordinary prize, but not compared with the cloud-exclusive lists), or its `prizeStatus`.
+ */
+export function getInvoiceOutcome(invoice, drawPeriod, today) {
+  if (invoice.isVoid) return 'void';
+  if (invoice.isDonated) return 'donated';
+  if (invoice.prizeStatus === 'win') return getClaim(invoice, drawPeriod, today).status;
+  if (invoice.prizeStatus === 'noWin' && isCloudInvoice(invoice) && !invoice.isCloudChecked) return 'cloudUnchecked';
+  return invoice.prizeStatus;
+}
+
+/** Returns `{ invoice, claim }` for each of `winningInvoices`, soonest deadline first, then highest prize. */
+export function listWins(winningInvoices, drawPeriods, today) {
+  const drawsById = keyBy(drawPeriods, ({ id }) => id);
+  const wins = winningInvoices.map((invoice) => ({
+    invoice,
+    claim: getClaim(invoice, drawsById[invoice.periodId], today),
+  }));
+  return sortBy(wins, [({ claim }) => claim.claimEnd, ({ invoice }) => -invoice.prizeAmount]);
+}
+
+export function sumPrizes(wins) {
+  return sumBy(wins, ({ invoice }) => invoice.prizeAmount);
 }

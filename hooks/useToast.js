@@ -21,7 +21,7 @@ export function useToast() {
       showMessage: (message, action) => showToast('success', message, action),
       showUndo: (message, onUndo) => showToast('success', message, { label: t('undo'), onPress: onUndo }),
       /** Shows the translation of `error.code`. */
-      showError: (error) => showToast('error', translateError(error.code)),
+      showError: (error, action) => showToast('error', translateError(error.code), action),
     }),
     [t, translateError],
   );

@@ -6,6 +6,7 @@ import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
+import { useReminderSetting } from '../../hooks/useReminderSetting.js';
 import { selectSettings, updateSettings } from '../../store/settings.js';
 import { PushRow } from '../notifications/PushRow.js';
 
@@ -35,10 +36,12 @@ export function PreferenceGroup({ isMember }) {
   const { t } = useTranslation('me');
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
+  const reminders = useReminderSetting();
 
   return (
     <ListGroup>
       {isMember && <PushRow />}
+      <SwitchRow icon="alarm-outline" title={t('reminders')} isOn={reminders.isOn} onChange={reminders.setIsOn} />
       <SwitchRow
         icon="volume-medium-outline"
         title={t('sound')}

@@ -1,6 +1,7 @@
 import { useChainStores } from '../../hooks/useChainStores.js';
 import { useNotificationLinks } from '../../hooks/useNotificationLinks.js';
 import { usePushEvents } from '../../hooks/usePushEvents.js';
+import { useReminderSchedule } from '../../hooks/useReminderSchedule.js';
 import { useWidgetUpdates } from '../../hooks/useWidgetUpdates.js';
 
 /** Runs the effects that last as long as the app, in a leaf component so that they re-render no screen. */
@@ -8,6 +9,7 @@ export function AppEffects() {
   useChainStores();
   useNotificationLinks();
   usePushEvents();
+  useReminderSchedule();
   useWidgetUpdates();
   return null;
 }

@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 
 const CHANNEL_ID = 'default';
@@ -21,6 +22,15 @@ function scheduleNotification({ id, title, body, url }, trigger) {
     content: { title, body, sound: true, data: { url } },
     trigger: { channelId: CHANNEL_ID, ...trigger },
   });
+}
+
+async function replaceSchedule(notifications) {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await createChannel();
+  for (const notification of notifications) {
+    const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: notification.timestampMs };
+    await scheduleNotification(notification, trigger);
+  }
 }
 
 /** A notification is `{ id, title, body, url }`; `url` is the route that a tap opens. */
@@ -48,15 +58,8 @@ export function createLocalNotifications() {
       await scheduleNotification(notification);
     },
 
-    /** Replaces every scheduled notification with `notifications`, each due at its `timestampMs`. */
-    async replaceSchedule(notifications) {
-      await createChannel();
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const notification of notifications) {
-        const trigger = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: notification.timestampMs };
-        await scheduleNotification(notification, trigger);
-      }
-    },
+    /** Replaces every scheduled notification with `notifications`, each due at its `timestampMs`. Calls run in order. */
+    replaceSchedule: limitAsync(replaceSchedule, 1),
 
     /** Calls `listener(url)` for each tap, including one that launched the app. Returns a function that unsubscribes. */
     subscribeToTaps(listener) {

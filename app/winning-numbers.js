@@ -1,0 +1,1 @@
+export { WinningNumbersScreen as default } from '../screens/prizes/WinningNumbersScreen.js';

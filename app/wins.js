@@ -1,0 +1,1 @@
+export { WinsScreen as default } from '../screens/prizes/WinsScreen.js';

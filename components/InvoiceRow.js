@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { CATEGORY_STYLES } from '../constants/categories.js';
+import { HEIGHTS, SPACING } from '../constants/layout.js';
+import { useFormatters } from '../hooks/useFormatters.js';
+import { selectSellerResolver } from '../store/sellers/selectors.js';
+import { IconTile } from './IconTile.js';
+import { PrizeBadge } from './PrizeBadge.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+const MAX_LISTED_ITEM_COUNT = 6;
+
+export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today }) {
+  const { t } = useTranslation('invoice');
+  const { formatMoney, formatInvoiceNumber } = useFormatters();
+  const { storeName, category } = useSelector((state) => selectSellerResolver(state)(invoice), shallowEqual);
+  const number = formatInvoiceNumber(invoice.number);
+  const itemNames = invoice.items
+    .slice(0, MAX_LISTED_ITEM_COUNT)
+    .map(({ name }) => name)
+    .filter(Boolean);
+  const details = [invoice.carrierName, itemNames.join(t('common:listSeparator')) || invoice.note].filter(Boolean);
+  const fallbackDetail = storeName ? number : t(`sources.${invoice.source}`);
+
+  return (
+    <Touchable onPress={() => router.push(`/invoice/${invoice.id}`)} style={styles.row}>
+      <IconTile {...CATEGORY_STYLES[category ?? 'other']} />
+      <View style={styles.lines}>
+        <Row gap={SPACING.sm}>
+          <Text numberOfLines={1} style={styles.label}>
+            {storeName ?? number}
+          </Text>
+          <Text
+            weight="600"
+            isNumeric
+            color={invoice.isVoid ? 'secondary' : 'text'}
+            style={invoice.isVoid && styles.voidAmount}
+          >
+            {invoice.amount === null ? '–' : formatMoney(invoice.amount, invoice.currency)}
+          </Text>
+        </Row>
+        <Row gap={SPACING.sm}>
+          <Text variant="caption" color="secondary" numberOfLines={1} style={styles.label}>
+            {details.join(' · ') || fallbackDetail}
+          </Text>
+          <PrizeBadge invoice={invoice} today={today} />
+        </Row>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: HEIGHTS.rowWithSubtitle,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  lines: { flex: 1, gap: 2 },
+  label: { flex: 1 },
+  voidAmount: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,3 @@
+export function useHasActivePrizeAccount() {
+  return false;
+}

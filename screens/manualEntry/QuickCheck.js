@@ -1,0 +1,136 @@
+import { range } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner.js';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { OptionSheet } from '../../components/OptionSheet.js';
+import { Row } from '../../components/Row.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADII, SPACING } from '../../constants/layout.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { findPossibleMatches } from '../../domain/prizes.js';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useToday } from '../../hooks/useToday.js';
+import { OutdatedDrawsBanner } from '../prizes/OutdatedDrawsBanner.js';
+import { Keypad } from './Keypad.js';
+import { QuickCheckResult } from './QuickCheckResult.js';
+
+const DIGIT_COUNT = 3;
+
+function DigitBoxes({ digits, isMatch }) {
+  const { colors, tones } = useTheme();
+  return (
+    <Row accessible aria-label={digits} gap={10}>
+      {range(DIGIT_COUNT).map((index) => (
+        <View
+          key={index}
+          style={[
+            styles.digitBox,
+            {
+              backgroundColor: isMatch ? tones.gold.tint : colors.inset,
+              borderColor: index === digits.length ? colors.accent : 'transparent',
+            },
+          ]}
+        >
+          <Text
+            isMonospace
+            weight="400"
+            color={isMatch ? 'goldText' : 'text'}
+            allowFontScaling={false}
+            style={styles.digit}
+          >
+            {digits[index]}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** Checks the last 3 digits against the selected draw, and against any other draw that can still be claimed. */
+export function QuickCheck({ draws, onEnterFullNumber }) {
+  const { t } = useTranslation('manualEntry');
+  const { formatPeriod } = useFormatters();
+  const playFeedback = useFeedback();
+  const today = useToday();
+  const [digits, setDigits] = useState('');
+  const [drawIndex, setDrawIndex] = useState(0);
+  const [isPickingPeriod, setIsPickingPeriod] = useState(false);
+  const drawPeriod = draws[drawIndex];
+  const otherDraw = draws.find(({ id, claimEnd }) => id !== drawPeriod.id && claimEnd >= today);
+  const isComplete = digits.length === DIGIT_COUNT;
+  const matches = isComplete ? findPossibleMatches(digits, drawPeriod) : [];
+  const hasOtherMatch = isComplete && otherDraw !== undefined && findPossibleMatches(digits, otherDraw).length > 0;
+
+  function appendDigit(digit) {
+    const nextDigits = isComplete ? digit : digits + digit;
+    setDigits(nextDigits);
+    if (nextDigits.length < DIGIT_COUNT) return;
+    const hasMatch = [drawPeriod, otherDraw].some((draw) => draw && findPossibleMatches(nextDigits, draw).length > 0);
+    playFeedback(hasMatch ? 'win' : 'scan');
+  }
+
+  return (
+    <View style={styles.container}>
+      <ScrollView nestedScrollEnabled style={styles.display} contentContainerStyle={styles.displayContent}>
+        <OutdatedDrawsBanner latestDraw={draws[0]} />
+        <Card isCompact style={styles.digitCard}>
+          <Touchable hitSlop={14} onPress={() => setIsPickingPeriod(true)} style={styles.periodButton}>
+            <Text variant="footnote" color="secondary">
+              {t('check.prompt', { period: formatPeriod(drawPeriod.id) })}
+            </Text>
+            <Icon name="caret-down" size={12} color="secondary" />
+          </Touchable>
+          <DigitBoxes digits={digits} isMatch={matches.length > 0} />
+        </Card>
+        {hasOtherMatch && (
+          <Banner
+            tone="gold"
+            icon="sparkles"
+            message={t('check.otherPeriod', { period: formatPeriod(otherDraw.id) })}
+            action={{ label: t('check.showOtherPeriod'), onPress: () => setDrawIndex(draws.indexOf(otherDraw)) }}
+          />
+        )}
+        {isComplete && (
+          <QuickCheckResult matches={matches} onEnterFullNumber={() => onEnterFullNumber(drawPeriod.id)} />
+        )}
+        {!isComplete && (
+          <Text variant="footnote" color="secondary" align="center">
+            {t('check.hint')}
+          </Text>
+        )}
+      </ScrollView>
+      <Keypad onDigit={appendDigit} onClear={() => setDigits('')} onBackspace={() => setDigits(digits.slice(0, -1))} />
+      <OptionSheet
+        isVisible={isPickingPeriod}
+        title={t('check.choosePeriod')}
+        options={draws.map(({ id }, index) => ({ value: index, label: formatPeriod(id) }))}
+        value={drawIndex}
+        onSelect={setDrawIndex}
+        onClose={() => setIsPickingPeriod(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, gap: SPACING.sm },
+  // Its height does not depend on the result, so the keypad never moves under the user's thumb.
+  display: { flexGrow: 1, height: 200 },
+  displayContent: { gap: SPACING.sm },
+  digitCard: { alignItems: 'center', gap: SPACING.sm },
+  periodButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  digitBox: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 68,
+    height: 72,
+    borderRadius: RADII.button,
+    borderWidth: 2,
+  },
+  digit: { fontSize: 44, lineHeight: 54 },
+});

@@ -1,0 +1,46 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { CardHeading } from '../../components/CardHeading.js';
+import { Icon } from '../../components/Icon.js';
+import { Touchable } from '../../components/Touchable.js';
+import { SPACING } from '../../constants/layout.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { selectSellerResolver } from '../../store/sellers/selectors.js';
+import { ClaimGuide } from './ClaimGuide.js';
+import { useClaimToggle } from './useClaimToggle.js';
+import { usePrizeTexts } from './usePrizeTexts.js';
+
+export function UnclaimedWinCard({ invoice, claim }) {
+  const { t } = useTranslation('prizes');
+  const { formatInvoiceNumber } = useFormatters();
+  const { describePrize } = usePrizeTexts();
+  const { markClaimed } = useClaimToggle(invoice);
+  const { storeName } = useSelector(selectSellerResolver)(invoice);
+
+  return (
+    <Card style={{ padding: SPACING.lg }}>
+      <Touchable hitSlop={SPACING.sm} onPress={() => router.push(`/invoice/${invoice.id}`)}>
+        <CardHeading
+          icon="trophy"
+          tone="prize"
+          titleVariant="title"
+          title={describePrize(invoice)}
+          subtitle={compact([formatInvoiceNumber(invoice.number), storeName]).join(' · ')}
+          trailing={<Icon name="chevron-forward" size={17} color="secondary" />}
+        />
+      </Touchable>
+      <ClaimGuide invoice={invoice} claim={claim} />
+      <Button
+        isCompact
+        variant="secondary"
+        icon="checkmark-circle-outline"
+        label={t('markClaimed')}
+        onPress={markClaimed}
+      />
+    </Card>
+  );
+}
