@@ -9,6 +9,8 @@ const UNTRANSPILED_PACKAGES = [
   '@bwip-js',
   '@reduxjs/toolkit',
   '@shopify/flash-list',
+  'd3-path',
+  'd3-shape',
   'immer',
   'react-redux',
 ];

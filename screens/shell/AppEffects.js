@@ -2,6 +2,7 @@ import { useChainStores } from '../../hooks/useChainStores.js';
 import { useNotificationLinks } from '../../hooks/useNotificationLinks.js';
 import { usePushEvents } from '../../hooks/usePushEvents.js';
 import { useReminderSchedule } from '../../hooks/useReminderSchedule.js';
+import { useSyncErrorToast } from '../../hooks/useSyncErrorToast.js';
 import { useWidgetUpdates } from '../../hooks/useWidgetUpdates.js';
 
 /** Runs the effects that last as long as the app, in a leaf component so that they re-render no screen. */
@@ -10,6 +11,7 @@ export function AppEffects() {
   useNotificationLinks();
   usePushEvents();
   useReminderSchedule();
+  useSyncErrorToast();
   useWidgetUpdates();
   return null;
 }
