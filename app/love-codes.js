@@ -1,0 +1,1 @@
+export { LoveCodesScreen as default } from '../screens/loveCodes/LoveCodesScreen.js';
