@@ -1,6 +1,9 @@
 import androidPreset from 'jest-expo/android/jest-preset.js';
 import iosPreset from 'jest-expo/ios/jest-preset.js';
 
+// Far from Taipei, so that code that uses the phone's time zone by mistake fails.
+process.env.TZ = 'America/Los_Angeles';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -14,7 +14,12 @@ function createOptionalTextSchema(parseText, errorCode) {
     .transform((text) => (text === '' ? null : parseText(text)));
 }
 
-const amountSchema = createOptionalTextSchema(parseAmount, 'INVOICE_AMOUNT_INVALID').pipe(
+/** Three digits after a point are ambiguous in a typed amount: "1.000" may be one thousand. */
+function parseTypedAmount(text) {
+  return /\.\d{3}/.test(normalizeCode(text)) ? null : parseAmount(text);
+}
+
+const amountSchema = createOptionalTextSchema(parseTypedAmount, 'INVOICE_AMOUNT_INVALID').pipe(
   z.int('INVOICE_AMOUNT_INVALID').min(0, 'INVOICE_AMOUNT_INVALID').max(MAX_AMOUNT, 'INVOICE_AMOUNT_INVALID').nullable(),
 );
 
