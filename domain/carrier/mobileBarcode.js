@@ -22,5 +22,7 @@ export const mobileBarcodeSchema = z
 /** The Ministry has changed the format of verification codes over time, so only the platform can reject one. */
 export const verifyCodeSchema = z.string().overwrite(normalizeText).max(MAX_VERIFY_CODE_LENGTH, 'VERIFY_CODE_WRONG');
 
-/** An empty or omitted `verifyCode` saves the barcode for display only. */
+/** `verifyCode` may be empty or omitted: showing the barcode does not need it. */
 export const barcodeSetupSchema = z.object({ code: mobileBarcodeSchema, verifyCode: verifyCodeSchema.optional() });
+
+export const verifyCodeFormSchema = z.object({ verifyCode: verifyCodeSchema.min(1, 'VERIFY_CODE_REQUIRED') });

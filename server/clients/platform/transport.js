@@ -14,6 +14,9 @@ const TIMESTAMP_OFFSET_SECONDS = 60;
 const RETRY_COUNT = 2;
 const RETRY_BASE_DELAY_MS = 200;
 
+// Shared by the clients of one process.
+let lastSerial = 0;
+
 async function postForm(url, parameters, timeoutMs) {
   try {
     const body = new URLSearchParams(parameters);
@@ -48,8 +51,6 @@ function parseEnvelope(action, { status, text }) {
 
 /** Returns `sendAction(action, parameters)`, which resolves to the response body and retries transient failures. */
 export function createTransport({ config, log, timeoutMs }) {
-  let lastSerial = 0;
-
   async function sendOnce(action, actionParameters) {
     const { path, version, hasTimestamp, isSigned } = ENDPOINTS[action];
     const parameters = { version, action, appID: config.platformAppId, ...actionParameters };
@@ -73,6 +74,6 @@ export function createTransport({ config, log, timeoutMs }) {
     retry(() => sendOnce(action, parameters), {
       retries: RETRY_COUNT,
       delay: (attemptIndex) => RETRY_BASE_DELAY_MS * 2 ** attemptIndex,
-      shouldRetry: (error, attemptIndex) => error.isTransient && attemptIndex < RETRY_COUNT,
+      shouldRetry: (error) => error.isTransient,
     });
 }

@@ -1,0 +1,34 @@
+export function findMobileBarcode(client, userId) {
+  return client.queryRow(
+    `select user_id, code, encrypted_verify_code is not null as verify_code_stored, import_status, last_imported_at
+     from mobile_barcodes where user_id = $1`,
+    [userId],
+  );
+}
+
+/** Another `code` than the stored one discards the verification code and the import state. */
+export async function saveMobileBarcode(client, userId, code) {
+  await client.query('delete from mobile_barcodes where user_id = $1 and code <> $2', [userId, code]);
+  await client.query('insert into mobile_barcodes (user_id, code) values ($1, $2) on conflict do nothing', [
+    userId,
+    code,
+  ]);
+}
+
+export async function storeVerifyCode(client, userId, encryptedVerifyCode) {
+  await client.query(
+    "update mobile_barcodes set encrypted_verify_code = $2, import_status = 'idle' where user_id = $1",
+    [userId, encryptedVerifyCode],
+  );
+}
+
+export async function deleteVerifyCode(client, userId) {
+  await client.query(
+    "update mobile_barcodes set encrypted_verify_code = null, import_status = 'off' where user_id = $1",
+    [userId],
+  );
+}
+
+export async function deleteMobileBarcode(client, userId) {
+  await client.query('delete from mobile_barcodes where user_id = $1', [userId]);
+}
