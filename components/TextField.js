@@ -33,7 +33,7 @@ export function TextField({ label, error, hint, trailing, isMonospace, onBlur, s
           autoCorrect={!isMonospace}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

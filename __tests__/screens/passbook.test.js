@@ -42,7 +42,7 @@ test('totals the month without void and foreign amounts', async () => {
 test('compares a past month with the month before', async () => {
   await renderApp({ invoices: [OCTOBER_INVOICE, SEPTEMBER_INVOICE] });
 
-  expect(await screen.findByText('1 invoice · 20% less than the month before')).toBeOnTheScreen();
+  expect(await screen.findByText('1 invoice · down 20% on the month before')).toBeOnTheScreen();
 });
 
 test('steps to the previous month', async () => {

@@ -11,12 +11,16 @@ import { routeContext } from './routeContext.js';
 
 async function launchApp(services, route) {
   const store = createAppStore(services);
+  let hasStarted = false;
+  store.subscribe(() => {
+    hasStarted ||= selectStartupStatus(store.getState()) !== 'loading';
+  });
   render(
     <AppProviders services={services} store={store}>
       <ExpoRoot context={routeContext} location={route} />
     </AppProviders>,
   );
-  await waitFor(() => expect(selectStartupStatus(store.getState())).not.toBe('loading'), { interval: 5 });
+  await waitFor(() => expect(hasStarted).toBe(true), { interval: 5 });
 
   /** Launches the app again on the same device storage. */
   function restart(nextRoute = route) {

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { RADII, SPACING } from '../../constants/layout.js';
-
-const MIN_TALL_WINDOW_HEIGHT = 760;
+import { useIsTallWindow } from './useIsTallWindow.js';
 
 function Key(props) {
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isTallWindow = useIsTallWindow();
   return <Card style={[styles.key, { height: isTallWindow ? 64 : 48 }]} {...props} />;
 }
 

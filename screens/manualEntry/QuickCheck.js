@@ -18,11 +18,15 @@ import { useToday } from '../../hooks/useToday.js';
 import { OutdatedDrawsBanner } from '../prizes/OutdatedDrawsBanner.js';
 import { Keypad } from './Keypad.js';
 import { QuickCheckResult } from './QuickCheckResult.js';
+import { useIsTallWindow } from './useIsTallWindow.js';
 
 const DIGIT_COUNT = 3;
+const LARGE_DIGIT_BOX = { width: 72, height: 84, fontSize: 48 };
+const SMALL_DIGIT_BOX = { width: 52, height: 48, fontSize: 30 };
 
 function DigitBoxes({ digits, isMatch }) {
   const { colors, tones } = useTheme();
+  const { fontSize, ...boxSize } = useIsTallWindow() ? LARGE_DIGIT_BOX : SMALL_DIGIT_BOX;
   return (
     <Row accessible aria-label={digits} gap={10}>
       {range(DIGIT_COUNT).map((index) => (
@@ -30,6 +34,7 @@ function DigitBoxes({ digits, isMatch }) {
           key={index}
           style={[
             styles.digitBox,
+            boxSize,
             {
               backgroundColor: isMatch ? tones.gold.tint : colors.inset,
               borderColor: index === digits.length ? colors.accent : 'transparent',
@@ -41,7 +46,7 @@ function DigitBoxes({ digits, isMatch }) {
             weight="400"
             color={isMatch ? 'goldText' : 'text'}
             allowFontScaling={false}
-            style={styles.digit}
+            style={{ fontSize, lineHeight: fontSize * 1.25 }}
           >
             {digits[index]}
           </Text>
@@ -127,10 +132,7 @@ const styles = StyleSheet.create({
   digitBox: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 68,
-    height: 72,
     borderRadius: RADII.button,
     borderWidth: 2,
   },
-  digit: { fontSize: 44, lineHeight: 54 },
 });
