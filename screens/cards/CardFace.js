@@ -1,60 +1,78 @@
 import { StyleSheet, View } from 'react-native';
 import { BarcodeImage } from '../../components/BarcodeImage.js';
+import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { getCardColor } from '../../constants/cardColors.js';
-import { FIXED_COLORS } from '../../constants/colors.js';
+import { FIXED_COLORS, LIGHT_COLORS } from '../../constants/colors.js';
 import { RADII, SPACING } from '../../constants/layout.js';
+import { findCardNumberError } from '../../domain/memberCards.js';
+import { useErrorTranslator } from '../../hooks/useErrorTranslator.js';
 
-const SIZES = {
-  compact: {
-    panelHeight: 100,
-    linearHeight: 56,
-    qrHeight: 96,
-    variant: 'body',
-    numberVariant: 'caption',
-    lineCount: 1,
-  },
-  large: {
-    panelHeight: 200,
-    linearHeight: 140,
-    qrHeight: 240,
-    variant: 'headline',
-    numberVariant: 'title',
-    lineCount: 4,
-  },
-};
+const COMPACT_SIZE = { linearHeight: 58, qrHeight: 100, numberVariant: 'caption', lineCount: 1 };
+const LARGE_SIZE = { linearHeight: 140, qrHeight: 240, numberVariant: 'title', lineCount: 2 };
 
-/** A card's coloured frame and its white panel, which holds `children`. `size` is `compact` or `large`. */
-export function CardFrame({ title, color, size = 'compact', children }) {
-  const { panelHeight, variant, lineCount } = SIZES[size];
+/** A frame of `backgroundColor` with a title, around a white panel that holds `children`. */
+export function CardFrame({ title, backgroundColor, isLarge, children }) {
   return (
-    <View style={[styles.frame, { backgroundColor: getCardColor(color) }]}>
-      <Text variant={variant} weight="600" color={FIXED_COLORS.white} numberOfLines={lineCount} style={styles.title}>
+    <View style={[styles.frame, { backgroundColor }]}>
+      <Text
+        variant={isLarge ? 'headline' : 'body'}
+        weight="600"
+        color={FIXED_COLORS.white}
+        numberOfLines={isLarge ? 2 : 1}
+        style={[styles.title, isLarge && styles.largeTitle]}
+      >
         {title}
       </Text>
-      <View style={[styles.panel, size === 'large' && styles.largePanel, { minHeight: panelHeight }]}>{children}</View>
+      <View style={[styles.panel, isLarge && styles.largePanel]}>{children}</View>
     </View>
   );
 }
 
-export function CardFace({ card: { storeName, cardNumber, symbology, color }, size = 'compact' }) {
-  const { linearHeight, qrHeight, numberVariant, lineCount } = SIZES[size];
+export function CardBarcode({ symbology, text, isLarge }) {
+  const { linearHeight, qrHeight, numberVariant, lineCount } = isLarge ? LARGE_SIZE : COMPACT_SIZE;
   const isQr = symbology === 'qr';
+  if (isQr && !isLarge) return <BarcodeImage symbology="qr" text={text} height={qrHeight} />;
   return (
-    <CardFrame title={storeName} color={color} size={size}>
-      <BarcodeImage symbology={symbology} text={cardNumber} height={isQr ? qrHeight : linearHeight} />
-      {(!isQr || size === 'large') && (
-        <Text
-          variant={numberVariant}
-          weight="400"
-          align="center"
-          color={FIXED_COLORS.black}
-          numberOfLines={lineCount}
-          isMonospace
-          style={styles.number}
-        >
-          {cardNumber}
-        </Text>
+    <View style={styles.barcode}>
+      <BarcodeImage symbology={symbology} text={text} height={isQr ? qrHeight : linearHeight} />
+      <Text
+        variant={isQr ? 'footnote' : numberVariant}
+        weight="400"
+        align="center"
+        color={FIXED_COLORS.black}
+        numberOfLines={lineCount}
+        isMonospace
+        style={styles.number}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Fills the panel of a card that has no barcode. The panel is white in both themes. */
+export function CardMessage({ message }) {
+  return (
+    <View style={styles.message}>
+      <Icon name="barcode-outline" size={28} color={LIGHT_COLORS.outline} />
+      <Text variant="footnote" align="center" color={LIGHT_COLORS.secondary}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+/** A number that cannot be encoded is replaced by `placeholder`, or else by its fault. */
+export function CardFace({ card, isLarge, placeholder }) {
+  const translateError = useErrorTranslator();
+  const errorCode = findCardNumberError(card);
+  return (
+    <CardFrame title={card.storeName} backgroundColor={getCardColor(card.color)} isLarge={isLarge}>
+      {errorCode ? (
+        <CardMessage message={placeholder ?? translateError(errorCode)} />
+      ) : (
+        <CardBarcode symbology={card.symbology} text={card.cardNumber} isLarge={isLarge} />
       )}
     </CardFrame>
   );
@@ -63,13 +81,16 @@ export function CardFace({ card: { storeName, cardNumber, symbology, color }, si
 const styles = StyleSheet.create({
   frame: { gap: SPACING.sm, padding: 10, borderRadius: RADII.card },
   title: { paddingHorizontal: SPACING.sm, paddingTop: 2 },
+  largeTitle: { paddingHorizontal: 10, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   panel: {
     justifyContent: 'center',
-    gap: SPACING.xs,
+    minHeight: COMPACT_SIZE.qrHeight,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.input,
     backgroundColor: FIXED_COLORS.white,
   },
-  largePanel: { gap: SPACING.md, paddingVertical: SPACING.xl },
-  number: { marginBottom: -SPACING.xs, paddingHorizontal: SPACING.md },
+  largePanel: { paddingVertical: SPACING.lg },
+  barcode: { gap: 6, paddingTop: SPACING.sm },
+  number: { paddingHorizontal: SPACING.md },
+  message: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.md },
 });

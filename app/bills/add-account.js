@@ -1,0 +1,1 @@
+export { AddBankAccountScreen as default } from '../../screens/bills/AddBankAccountScreen.js';

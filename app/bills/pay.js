@@ -1,0 +1,1 @@
+export { PayBillScreen as default } from '../../screens/bills/PayBillScreen.js';

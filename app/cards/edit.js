@@ -1,0 +1,1 @@
+export { CardFormScreen as default } from '../../screens/cards/CardFormScreen.js';

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Banner } from '../../components/Banner.js';
+import { ListGroup } from '../../components/ListGroup.js';
+import { ListRow } from '../../components/ListRow.js';
+import { OptionSheet } from '../../components/OptionSheet.js';
+import { SectionHeader } from '../../components/SectionHeader.js';
+import { Skeleton } from '../../components/Skeleton.js';
+import { useBankName } from '../../hooks/useBankName.js';
+
+function openAccountForm() {
+  router.push('/bills/add-account');
+}
+
+/** Shows the paying `account`, and lets the user choose another of `query`'s accounts or add one. */
+export function AccountPicker({ query, account, onSelect }) {
+  const { t } = useTranslation('bills');
+  const getBankName = useBankName();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  if (!query.data && query.isError) {
+    const action = { label: t('common:retry'), onPress: () => query.refetch() };
+    return <Banner tone="orange" message={t('accounts.loadFailed')} action={action} />;
+  }
+  if (!query.data) return <Skeleton rowCount={1} />;
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('fields.account')}
+        action={account && { label: t('accounts.addShort'), onPress: openAccountForm }}
+      />
+      <ListGroup>
+        {account ? (
+          <ListRow
+            icon="business-outline"
+            tone="accent"
+            title={getBankName(account.bankCode)}
+            subtitle={account.accountMasked}
+            onPress={openSheet}
+          />
+        ) : (
+          <ListRow
+            icon="add"
+            tone="accent"
+            title={t('accounts.add')}
+            subtitle={t('accounts.required')}
+            onPress={openAccountForm}
+          />
+        )}
+      </ListGroup>
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={t('fields.account')}
+        options={query.data.map(({ id, bankCode, accountMasked }) => ({
+          value: id,
+          label: getBankName(bankCode),
+          subtitle: accountMasked,
+        }))}
+        value={account?.id}
+        onSelect={onSelect}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { BankField } from '../../components/BankField.js';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { DiscardGuard } from '../../components/DiscardGuard.js';
+import { FormField } from '../../components/FormField.js';
+import { goBack } from '../../components/navigation.js';
+import { Screen } from '../../components/Screen.js';
+import { debitAccountSchema } from '../../domain/bills/debitAccount.js';
+import { useSchemaForm } from '../../hooks/useSchemaForm.js';
+import { useToast } from '../../hooks/useToast.js';
+import { useAddBankAccountMutation } from '../../store/bills/api.js';
+import { AvailabilityBanner } from './AvailabilityBanner.js';
+import { BillsGate } from './BillsGate.js';
+import { useBillPayAvailability } from './useBillPayAvailability.js';
+
+function BankAccountForm() {
+  const { t } = useTranslation('bills');
+  const { showMessage } = useToast();
+  const { isAvailable } = useBillPayAvailability();
+  const [addBankAccount] = useAddBankAccountMutation();
+  const { control, submit, isSubmitting } = useSchemaForm({
+    schema: debitAccountSchema,
+    defaultValues: { bankCode: '', accountNumber: '', nationalId: '' },
+    fieldsByErrorCode: { BANK_ACCOUNT_EXISTS: 'accountNumber' },
+    async onSubmit(account) {
+      await addBankAccount(account).unwrap();
+      showMessage(t('accounts.added'));
+      goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={t('accounts.add')}
+      footer={
+        <Button label={t('accounts.submit')} isLoading={isSubmitting} isDisabled={!isAvailable} onPress={submit} />
+      }
+    >
+      <AvailabilityBanner />
+      <BankField control={control} name="bankCode" />
+      <FormField
+        control={control}
+        name="accountNumber"
+        label={t('accounts.number')}
+        hint={t('accounts.numberHint')}
+        keyboardType="number-pad"
+        isMonospace
+      />
+      <FormField
+        control={control}
+        name="nationalId"
+        label={t('accounts.nationalId')}
+        hint={t('accounts.nationalIdHint')}
+        autoCapitalize="characters"
+        keyboardType="ascii-capable"
+        isMonospace
+      />
+      <Banner icon="lock-closed-outline" message={t('accounts.privacy')} />
+      <DiscardGuard control={control} />
+    </Screen>
+  );
+}
+
+export function AddBankAccountScreen() {
+  return (
+    <BillsGate>
+      <BankAccountForm />
+    </BillsGate>
+  );
+}

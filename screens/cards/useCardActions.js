@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { goBack } from '../../components/navigation.js';
+import { useServices } from '../../contexts/ServicesContext.js';
+import { PNG_MIME_TYPE } from '../../domain/media.js';
+import { useToast } from '../../hooks/useToast.js';
+import { deleteMemberCard, saveMemberCard, setWidgetCard } from '../../store/cards/thunks.js';
+import { shareMedia } from '../../store/media/thunks.js';
+
+/** The actions of a card's screen. `imageRef` is the view that is shared as an image. */
+export function useCardActions(card, imageRef) {
+  const { t } = useTranslation('cards');
+  const dispatch = useDispatch();
+  const { viewCapture } = useServices();
+  const { showError, showUndo } = useToast();
+
+  async function shareCard() {
+    const uri = await viewCapture.capturePng(imageRef);
+    await dispatch(shareMedia({ uri, mimeType: PNG_MIME_TYPE }));
+  }
+
+  async function showInWidget() {
+    await dispatch(setWidgetCard(card.id));
+    router.push('/widgets');
+  }
+
+  async function deleteCard() {
+    await dispatch(deleteMemberCard(card.id));
+    goBack();
+    showUndo(t('deleted'), () => dispatch(saveMemberCard(card)).catch(showError));
+  }
+
+  return {
+    editCard: () => router.push({ pathname: '/cards/edit', params: { id: card.id } }),
+    shareCard: () => shareCard().catch(() => showError({ code: 'CARD_SHARE_FAILED' })),
+    showInWidget: () => showInWidget().catch(showError),
+    deleteCard: () => deleteCard().catch(showError),
+  };
+}
