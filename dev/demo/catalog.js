@@ -35,10 +35,10 @@ function buildOffers(today) {
         'zh-TW': '從活動頁線上點任一碗麵，即贈小菜一份，外帶內用皆可。',
         en: 'Order any bowl of noodles from the offer page, to eat in or take away, and choose a free side dish.',
       },
-      merchantName: { 'zh-TW': '巷口麵屋', en: 'Corner Noodle House' },
+      merchantName: { 'zh-TW': '山海食堂', en: 'Shanhai Diner' },
       merchantCategory: 'restaurant',
       expiresAt: addDays(today, 3),
-      url: 'https://noodles.example/piaoji',
+      url: 'https://diner.example/piaoji',
     },
   ];
 }

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 import { addDays, addMonths, getMonthKey, getWeekday } from '../dates.js';
 
 const RECOMMENDATION_WINDOW_DAYS = 60;
@@ -53,4 +53,11 @@ export function countRecommendingInvoices(task, activity, today) {
 export function getTaskState({ isClaimed, progress, target, contribution }) {
   if (isClaimed) return 'claimed';
   return progress >= target && contribution > 0 ? 'done' : 'open';
+}
+
+/** Orders tasks by what to do next: done ones, the most advanced open one of each kind, other open ones, claimed. */
+export function rankTasks(tasks) {
+  const { done = [], open = [], claimed = [] } = groupBy(tasks, ({ state }) => state);
+  const openByProgress = sortBy(open, [({ progress, target }) => -progress / target]);
+  return uniq([...done, ...uniqBy(openByProgress, ({ kind }) => kind), ...openByProgress, ...claimed]);
 }

@@ -8,6 +8,7 @@ const entrySchema = z.object({
   amount: z.int(),
   reason: z.enum(['task', 'referral', 'extraPrize', 'petGift', 'purchase', 'refund', 'adjustment']),
   label: localizedTextSchema.nullable(),
+  invoiceId: z.string().nullable().describe('The invoice that won an extra prize'),
   createdAt: z.iso.datetime(),
 });
 
@@ -23,8 +24,8 @@ export default async function registerCoinRoutes(app) {
     },
     async ({ userId, query }) => {
       const { rows } = await app.db.query(
-        `select id, amount, reason, label, created_at from coin_ledger
-         where user_id = $1 and id < $2 order by id desc limit $3`,
+        `select id, amount, reason, label, created_at, case when reason = 'extraPrize' then reference end as invoice_id
+         from coin_ledger where user_id = $1 and id < $2 order by id desc limit $3`,
         [userId, query.before ?? Number.MAX_SAFE_INTEGER, PAGE_SIZE + 1],
       );
       const entries = rows.slice(0, PAGE_SIZE);

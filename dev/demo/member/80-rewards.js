@@ -4,7 +4,7 @@ import { addLedgerEntries } from '../../../server/coins/ledger.js';
 import { listActiveTasks } from '../../../server/tasks/queries.js';
 import { createMember } from '../../backend/members.js';
 
-const UNCLAIMED_TASK_ID = 'monthly-invoices';
+const UNCLAIMED_TASK_IDS = ['monthly-invoices', 'drinks-invoices'];
 const PURCHASED_ITEM_IDS = ['export-service', 'theme-sakura', 'toy-ball', 'food-pineapple-cake', 'food-bubble-tea'];
 const COMMUNITY_SHARE = 0.7;
 
@@ -39,7 +39,7 @@ export default async function seedRewards({ app, user, api }) {
   await api.post('/dev/coins', { amount: 1200 });
   await app.db.runTransaction((client) => payExtraPrizes(client, user.id));
   const { body } = await api.get('/tasks');
-  const doneTasks = body.tasks.filter(({ id, state }) => state === 'done' && id !== UNCLAIMED_TASK_ID);
+  const doneTasks = body.tasks.filter(({ id, state }) => state === 'done' && !UNCLAIMED_TASK_IDS.includes(id));
   for (const { id } of doneTasks) await postOnce(`/tasks/${id}/claim`, {});
   await api.put('/me/title', { titleId: 'collector' });
 

@@ -1,0 +1,1 @@
+export { ThemesScreen as default } from '../screens/rewards/shop/ThemesScreen.js';

@@ -1,0 +1,1 @@
+export { TitlesScreen as default } from '../screens/rewards/tasks/TitlesScreen.js';

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SectionHeader } from '../../../components/SectionHeader.js';
+import { GUTTER } from '../../../constants/layout.js';
+import { useCachedQuery } from '../../../hooks/useCachedQuery.js';
+import { getOffers } from '../../../store/rewards/api.js';
+import { OfferCard } from './OfferCard.js';
+
+const FEATURED_OFFER_COUNT = 6;
+
+export function OfferCarousel() {
+  const { t } = useTranslation('rewards');
+  const { offers = [] } = useCachedQuery(getOffers).data ?? {};
+  if (offers.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('offers.forYou')}
+        action={{ label: t('offers.all'), onPress: () => router.push('/offers') }}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.carousel}
+        contentContainerStyle={styles.cards}
+      >
+        {offers.slice(0, FEATURED_OFFER_COUNT).map((offer) => (
+          <OfferCard key={offer.id} offer={offer} style={styles.card} />
+        ))}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  carousel: { flexGrow: 0, marginHorizontal: -GUTTER },
+  cards: { gap: 10, paddingHorizontal: GUTTER },
+  card: { width: 236 },
+});

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.js';
+import { Card } from '../../../components/Card.js';
+import { EmptyState } from '../../../components/EmptyState.js';
+import { Row } from '../../../components/Row.js';
+import { Text } from '../../../components/Text.js';
+import { RADII, SPACING } from '../../../constants/layout.js';
+import { useTheme } from '../../../contexts/ThemeContext.js';
+import { getTaipeiDate } from '../../../domain/dates.js';
+import { OPEN_ORDER_STATUSES } from '../../../domain/rewards/orders.js';
+import { useFormatters } from '../../../hooks/useFormatters.js';
+import { getOrders } from '../../../store/rewards/api.js';
+import { CopyButton } from '../CopyButton.js';
+import { RewardsPage } from '../RewardsPage.js';
+import { ItemArtwork } from '../shop/ItemArtwork.js';
+import { useLocalizer } from '../useLocalizer.js';
+import { OrderStatusBadge } from './OrderStatusBadge.js';
+
+function DeliveryAddress({ delivery: { recipientName, phone, postalCode, address } }) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.address, { backgroundColor: colors.inset }]}>
+      <Text variant="section">{`${recipientName} · ${phone}`}</Text>
+      <Text variant="footnote" color="secondary">{`${postalCode} ${address}`}</Text>
+    </View>
+  );
+}
+
+function OrderCard({ order: { id, name, artwork, priceCoins, status, delivery, trackingNumber, createdAt } }) {
+  const { t } = useTranslation('shop');
+  const { formatDate, formatNumber } = useFormatters();
+  const localize = useLocalizer();
+  return (
+    <Card>
+      <Row>
+        <ItemArtwork artwork={artwork} size={60} />
+        <View style={styles.labels}>
+          <OrderStatusBadge status={status} />
+          <Text variant="title">{localize(name)}</Text>
+          <Text variant="caption" color="secondary">
+            {t('orders.reference', { id, date: formatDate(getTaipeiDate(Date.parse(createdAt))) })}
+          </Text>
+        </View>
+      </Row>
+      <Text variant="footnote">
+        {t(`orders.messages.${status}`, { trackingNumber, coins: formatNumber(priceCoins) })}
+      </Text>
+      {delivery && <DeliveryAddress delivery={delivery} />}
+      {trackingNumber && <CopyButton isCompact label={t('orders.copyTracking')} text={trackingNumber} />}
+      {OPEN_ORDER_STATUSES.includes(status) && (
+        <Button
+          isCompact
+          variant={delivery ? 'secondary' : 'primary'}
+          label={t(delivery ? 'orders.changeDelivery' : 'orders.addDelivery')}
+          onPress={() => router.push(`/orders/${id}/delivery`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function OrdersScreen() {
+  const { t } = useTranslation('shop');
+  return (
+    <RewardsPage title={t('orders.title')} endpoint={getOrders}>
+      {({ orders }) =>
+        orders.length > 0 ? (
+          orders.map((order) => <OrderCard key={order.id} order={order} />)
+        ) : (
+          <EmptyState
+            illustration={{ subject: 'gift' }}
+            title={t('orders.emptyTitle')}
+            message={t('orders.emptyMessage')}
+            action={{ label: t('orders.openShop'), onPress: () => router.dismissTo('/shop') }}
+          />
+        )
+      }
+    </RewardsPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  address: { gap: 2, padding: SPACING.md, borderRadius: RADII.input },
+});

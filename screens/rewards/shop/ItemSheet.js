@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '../../../components/Badge.js';
+import { BottomSheet } from '../../../components/BottomSheet.js';
+import { Card } from '../../../components/Card.js';
+import { OfflineBanner } from '../../../components/OfflineBanner.js';
+import { Row } from '../../../components/Row.js';
+import { Text } from '../../../components/Text.js';
+import { SPACING } from '../../../constants/layout.js';
+import { getTaipeiDate } from '../../../domain/dates.js';
+import { useFormatters } from '../../../hooks/useFormatters.js';
+import { PetProgress } from '../pet/PetProgress.js';
+import { PetScene } from '../pet/PetScene.js';
+import { createReaction } from '../pet/reactions.js';
+import { useLocalizer } from '../useLocalizer.js';
+import { ItemActions } from './ItemActions.js';
+import { ItemPreview } from './ItemPreview.js';
+
+function ItemFacts({ item: { kind, growth, stock, endsAt, isOwned } }) {
+  const { t } = useTranslation('shop');
+  const { formatMonthDay } = useFormatters();
+  return (
+    <Row gap={SPACING.sm} aria-live="polite" style={styles.facts}>
+      {isOwned && <Badge tone="green" icon="checkmark" label={t('unavailable.ALREADY_OWNED')} />}
+      <Badge tone="accent" label={t(`facts.${kind}`, { growth })} />
+      {stock > 0 && <Badge tone="orange" label={t('stockLeft', { stock })} />}
+      {endsAt && (
+        <Badge
+          tone="orange"
+          label={t('rewards:offers.until', { date: formatMonthDay(getTaipeiDate(Date.parse(endsAt))) })}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function ItemSheet({ item, onClose }) {
+  const { t } = useTranslation('shop');
+  const localize = useLocalizer();
+  const [reaction, setReaction] = useState(null);
+
+  function handlePurchase({ pet, orderId }) {
+    if (pet) setReaction(createReaction(pet, item));
+    if (orderId) {
+      onClose();
+      router.push(`/orders/${orderId}/delivery`);
+    }
+  }
+
+  return (
+    <BottomSheet isVisible title={localize(item.name)} onClose={onClose}>
+      {reaction ? (
+        <Card>
+          <PetScene pet={reaction.pet} reaction={reaction} size={148} />
+          <PetProgress pet={reaction.pet} />
+        </Card>
+      ) : (
+        <Card style={styles.preview}>
+          <ItemPreview item={item} artworkSize={124} />
+        </Card>
+      )}
+      <ItemFacts item={item} />
+      <Text variant="paragraph" color="secondary">
+        {reaction ? t(`pet:reactions.${reaction.type}`) : localize(item.description)}
+      </Text>
+      <OfflineBanner message={t('offline')} />
+      <ItemActions item={item} onPurchased={handlePurchase} onClose={onClose} />
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { overflow: 'hidden', padding: 0 },
+  facts: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon.js';
+import { IconTile } from '../../../components/IconTile.js';
+import { ProgressBar } from '../../../components/ProgressBar.js';
+import { Row } from '../../../components/Row.js';
+import { Text } from '../../../components/Text.js';
+import { Touchable } from '../../../components/Touchable.js';
+import { CATEGORY_STYLES } from '../../../constants/categories.js';
+import { HEIGHTS, SPACING } from '../../../constants/layout.js';
+import { useFormatters } from '../../../hooks/useFormatters.js';
+import { claimTask } from '../../../store/rewards/thunks.js';
+import { ClaimButton } from '../coins/ClaimButton.js';
+import { CoinAmount } from '../coins/CoinAmount.js';
+import { useLocalizer } from '../useLocalizer.js';
+import { TaskSheet } from './TaskSheet.js';
+
+const KIND_STYLES = {
+  invoice: { icon: 'scan-outline', tone: 'green' },
+  referral: { icon: 'people-outline', tone: 'blue' },
+  offer: { icon: 'pricetag-outline', tone: 'pink' },
+  community: { icon: 'leaf-outline', tone: 'purple' },
+};
+
+function TaskStatus({ task: { kind, state, progress, target } }) {
+  const { t } = useTranslation('rewards');
+  const { formatNumber } = useFormatters();
+  const progressText =
+    kind === 'community'
+      ? `${Math.floor((100 * progress) / target)}%`
+      : `${formatNumber(progress)}/${formatNumber(target)}`;
+  return (
+    <Row gap={SPACING.sm}>
+      {state === 'open' && (
+        <View style={styles.fill}>
+          <ProgressBar progress={progress / target} label={t('tasks.progress')} />
+        </View>
+      )}
+      <Text variant="caption" color="secondary" isNumeric>
+        {state === 'open' ? progressText : t(`tasks.states.${state}`)}
+      </Text>
+    </Row>
+  );
+}
+
+export function TaskRow({ task, titles }) {
+  const localize = useLocalizer();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id, kind, category, state, rewardCoins } = task;
+
+  return (
+    <Row gap={0}>
+      <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
+        <IconTile {...(CATEGORY_STYLES[category] ?? KIND_STYLES[kind])} />
+        <View style={styles.labels}>
+          <Text color={state === 'claimed' ? 'secondary' : 'text'}>{localize(task.title)}</Text>
+          <TaskStatus task={task} />
+        </View>
+        {state === 'open' && (
+          <View style={styles.reward}>
+            <CoinAmount amount={rewardCoins} />
+          </View>
+        )}
+        {state === 'claimed' && <Icon name="checkmark-circle" size={22} color="outline" />}
+      </Touchable>
+      {state === 'done' && <ClaimButton coins={rewardCoins} claim={claimTask(id)} style={styles.claimButton} />}
+      {isSheetOpen && <TaskSheet task={task} titles={titles} onClose={() => setIsSheetOpen(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: HEIGHTS.rowWithSubtitle,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  labels: { flex: 1, gap: 2 },
+  reward: { alignItems: 'flex-end', minWidth: 52 },
+  claimButton: { marginLeft: -SPACING.sm, marginRight: SPACING.md },
+});
