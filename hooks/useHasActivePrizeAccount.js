@@ -1,3 +1,5 @@
+import { usePrizeAccount } from './usePrizeAccount.js';
+
 export function useHasActivePrizeAccount() {
-  return false;
+  return usePrizeAccount().data?.status === 'active';
 }

@@ -1,3 +1,5 @@
+import { getTaipeiDate } from '../../domain/dates.js';
+
 const SELECT_DRAWS = `
   select id, draw_date, special, grand, first, extra_sixth,
     array(
@@ -13,8 +15,9 @@ export async function listDraws(client) {
   return rows;
 }
 
-/** Returns the draws whose claim window has not ended on `today`, newest first. */
-export async function listUnexpiredDraws(client, today) {
+/** Returns the draws whose claim window has not ended, newest first. */
+export async function listUnexpiredDraws(client) {
+  const today = getTaipeiDate(Date.now());
   const { rows } = await client.query(`${SELECT_DRAWS} where claim_end >= $1 order by id desc`, [today]);
   return rows;
 }

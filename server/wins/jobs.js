@@ -1,4 +1,3 @@
-import { getTaipeiDate } from '../../domain/dates.js';
 import { listUnexpiredDraws } from '../draws/queries.js';
 import { broadcastNotification } from '../notifications/createNotifications.js';
 import { announceWins } from './announceWins.js';
@@ -8,7 +7,7 @@ export default async function registerWinJobs(app) {
     name: 'announce-draw',
     events: ['draw.stored'],
     async handler({ periodId }) {
-      const draws = await listUnexpiredDraws(app.db, getTaipeiDate(Date.now()));
+      const draws = await listUnexpiredDraws(app.db);
       const draw = draws.find(({ id }) => id === periodId);
       if (!draw) return;
       if (draw === draws[0]) {

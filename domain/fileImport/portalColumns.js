@@ -1,0 +1,69 @@
+import { dropRightWhile } from 'es-toolkit';
+import { normalizeCode } from '../text.js';
+import { isBlank, parseDecimal, removeNumberFormat } from './cells.js';
+import { isVoidStatus } from './createRecordReader.js';
+
+/** In the portal's order, without underscores. 發票金額 repeats the item's amount, and is not the invoice's total. */
+const TITLES_BY_FIELD = {
+  carrierName: '載具自訂名稱',
+  date: '發票日期',
+  number: '發票號碼',
+  repeatedAmount: '發票金額',
+  status: '發票狀態',
+  hasAllowance: '折讓',
+  sellerId: '賣方統一編號',
+  sellerName: '賣方名稱',
+  sellerAddress: '賣方地址',
+  buyerId: '買方統編',
+  qty: '消費明細數量',
+  unitPrice: '消費明細單價',
+  amount: '消費明細金額',
+  itemName: '消費明細品名',
+};
+const FIELDS = Object.keys(TITLES_BY_FIELD);
+const DEFAULT_TITLES = Object.values(TITLES_BY_FIELD);
+const TRAILING_TITLES = DEFAULT_TITLES.slice(FIELDS.indexOf('sellerName'));
+
+const BUYER_ID_PATTERN = /^(0*|\d{5,8})$/;
+const MAX_QUANTITY = 1_000_000;
+
+export function isPortalHeader({ text }) {
+  return text.includes(TITLES_BY_FIELD.number) && text.includes(TITLES_BY_FIELD.date);
+}
+
+/** Returns whether `cells` has the buyer ID at `index`: three numbers follow it, or nothing in a void row. */
+function isBuyerIndex(cells, index, isVoid) {
+  if (!BUYER_ID_PATTERN.test(removeNumberFormat(cells[index]?.trim() ?? ''))) return false;
+  if (isVoid && index >= cells.length - 1) return true;
+  const [qty, unitPrice, amount] = [1, 2, 3].map((offset) => parseDecimal(cells[index + offset]));
+  return qty !== null && qty < MAX_QUANTITY && unitPrice !== null && amount !== null;
+}
+
+/** Reads the last seven fields, which unquoted commas in the seller's or the item's name spread over more cells. */
+function readTrailingFields(cells, isVoid) {
+  let buyerIndex = 2;
+  while (buyerIndex <= cells.length && !isBuyerIndex(cells, buyerIndex, isVoid)) buyerIndex += 1;
+  if (buyerIndex > cells.length) return {};
+  const [buyerId, qty, unitPrice, amount, ...nameCells] = cells.slice(buyerIndex);
+  const sellerName = cells.slice(0, buyerIndex - 1).join();
+  return { sellerName, sellerAddress: cells[buyerIndex - 1], buyerId, qty, unitPrice, amount, itemName: nameCells.join() };
+}
+
+/** Returns a function that maps the cells of a row below `headerCells` to a record. */
+export function createRecordBuilder(headerCells = DEFAULT_TITLES) {
+  const titles = headerCells.map((cell) => normalizeCode(cell).replaceAll('_', ''));
+  const columnIndexes = DEFAULT_TITLES.map((title) => titles.indexOf(title));
+  const hasOriginalOrder = titles.join().includes(TRAILING_TITLES.join());
+  const trailingStart = titles.indexOf(TITLES_BY_FIELD.sellerName);
+  const addedColumnIndex = titles.findIndex((title, index) => title && index >= trailingStart + TRAILING_TITLES.length);
+
+  return (cells) => {
+    const record = {};
+    FIELDS.forEach((field, index) => {
+      record[field] = cells[columnIndexes[index]];
+    });
+    if (!hasOriginalOrder) return record;
+    const trailingCells = dropRightWhile(cells.slice(trailingStart, addedColumnIndex === -1 ? undefined : addedColumnIndex), isBlank);
+    return Object.assign(record, readTrailingFields(trailingCells, isVoidStatus(record.status)));
+  };
+}
