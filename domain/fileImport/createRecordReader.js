@@ -25,6 +25,7 @@ export function createRecordReader(records) {
     const amount = parseDecimal(record.amount);
     if (!number) return { reason: reason === 'DATE_INVALID' ? 'NOT_AN_INVOICE' : 'NUMBER_INVALID' };
     if (reason) return { reason };
+    if (record.isMisaligned) return { reason: 'COLUMNS_MISALIGNED' };
     if (amount === null && !isBlank(record.amount)) return { reason: 'AMOUNT_INVALID' };
     return { number, date, sellerId: parseIdCell(record.sellerId), amount };
   }

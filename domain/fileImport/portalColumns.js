@@ -31,9 +31,13 @@ export function isPortalHeader({ text }) {
   return text.includes(TITLES_BY_FIELD.number) && text.includes(TITLES_BY_FIELD.date);
 }
 
+function isBuyerId(cell = '') {
+  return BUYER_ID_PATTERN.test(removeNumberFormat(cell.trim()));
+}
+
 /** Returns whether `cells` has the buyer ID at `index`: three numbers follow it, or nothing in a void row. */
 function isBuyerIndex(cells, index, isVoid) {
-  if (!BUYER_ID_PATTERN.test(removeNumberFormat(cells[index]?.trim() ?? ''))) return false;
+  if (!isBuyerId(cells[index])) return false;
   if (isVoid && index >= cells.length - 1) return true;
   const [qty, unitPrice, amount] = [1, 2, 3].map((offset) => parseDecimal(cells[index + offset]));
   return qty !== null && qty < MAX_QUANTITY && unitPrice !== null && amount !== null;
@@ -56,14 +60,22 @@ export function createRecordBuilder(headerCells = DEFAULT_TITLES) {
   const hasOriginalOrder = titles.join().includes(TRAILING_TITLES.join());
   const trailingStart = titles.indexOf(TITLES_BY_FIELD.sellerName);
   const addedColumnIndex = titles.findIndex((title, index) => title && index >= trailingStart + TRAILING_TITLES.length);
+  const trailingEnd = addedColumnIndex === -1 ? titles.length : addedColumnIndex;
 
   return (cells) => {
     const record = {};
     FIELDS.forEach((field, index) => {
       record[field] = cells[columnIndexes[index]];
     });
-    if (!hasOriginalOrder) return record;
-    const trailingCells = dropRightWhile(cells.slice(trailingStart, addedColumnIndex === -1 ? undefined : addedColumnIndex), isBlank);
-    return Object.assign(record, readTrailingFields(trailingCells, isVoidStatus(record.status)));
+    if (hasOriginalOrder) {
+      const surplusCount = Math.max(cells.length - titles.length, 0);
+      const trailingCells = dropRightWhile(cells.slice(trailingStart, trailingEnd + surplusCount), isBlank);
+      Object.assign(record, readTrailingFields(trailingCells, isVoidStatus(record.status)));
+    } else {
+      const untitledCells = cells.filter((cell, index) => !titles[index] && !isBlank(cell));
+      record.itemName = [record.itemName, ...untitledCells].join();
+    }
+    record.isMisaligned = !isBuyerId(record.buyerId);
+    return record;
   };
 }

@@ -2,10 +2,7 @@ import { getTaipeiDate } from '../../domain/dates.js';
 
 const SELECT_DRAWS = `
   select id, draw_date, special, grand, first, extra_sixth,
-    array(
-      select number from app_extra_numbers, unnest(numbers) with ordinality as entry (number, position)
-      where period_id = draws.id order by month_key, position
-    ) as app_extra,
+    array(select unnest(numbers) from extra_draws where period_id = draws.id order by month_key) as app_extra,
     claim_start, claim_end
   from draws`;
 

@@ -9,10 +9,3 @@ create table draws (
   claim_start date not null,
   claim_end date not null
 );
-
-create table app_extra_numbers (
-  month_key text primary key,
-  period_id text collate "C" not null,
-  numbers text[] not null,
-  drawn_at timestamptz not null default now()
-);

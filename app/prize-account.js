@@ -1,0 +1,1 @@
+export { PrizeAccountScreen as default } from '../screens/prizeAccount/PrizeAccountScreen.js';
