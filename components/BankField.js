@@ -13,7 +13,7 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A form field for a bank code, which the user types or picks from the main banks. */
-export function BankField({ control, name }) {
+export function BankField({ control, name, label }) {
   const { t } = useTranslation('prizeAccount');
   const getBankName = useBankName();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -43,7 +43,7 @@ export function BankField({ control, name }) {
       <FormField
         control={control}
         name={name}
-        label={t('bankCode')}
+        label={label ?? t('bankCode')}
         hint={t('bankCodeHint')}
         inputMode="numeric"
         isMonospace

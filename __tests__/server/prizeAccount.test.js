@@ -32,9 +32,12 @@ test('stores only the masked number', async () => {
   expect(JSON.stringify(row)).not.toContain(ACCOUNT.accountNumber.slice(0, -4));
 });
 
-test.each([{ bankCode: '70' }, { accountNumber: '1234' }, { accountNumber: '12345678x' }])('refuses %j', async (fields) => {
-  expect((await member.put(PATH, { ...ACCOUNT, ...fields })).status).toBe(400);
-});
+test.each([{ bankCode: '70' }, { accountNumber: '1234' }, { accountNumber: '12345678x' }])(
+  'refuses %j',
+  async (fields) => {
+    expect((await member.put(PATH, { ...ACCOUNT, ...fields })).status).toBe(400);
+  },
+);
 
 test.each(['active', 'rejected'])('records the outcome %s', async (status) => {
   await member.put(PATH, ACCOUNT);

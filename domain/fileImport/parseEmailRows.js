@@ -22,7 +22,11 @@ function buildRecord(cells) {
   // Surplus cells come from unquoted commas in the seller's name.
   const nameStart = fields.indexOf('sellerName');
   const nameEnd = nameStart + 1 + Math.max(cells.length - fields.length, 0);
-  return zipObject(fields, [...cells.slice(0, nameStart), cells.slice(nameStart, nameEnd).join(), ...cells.slice(nameEnd)]);
+  return zipObject(fields, [
+    ...cells.slice(0, nameStart),
+    cells.slice(nameStart, nameEnd).join(),
+    ...cells.slice(nameEnd),
+  ]);
 }
 
 export function parseEmailRows(rows) {

@@ -50,7 +50,15 @@ function readTrailingFields(cells, isVoid) {
   if (buyerIndex > cells.length) return {};
   const [buyerId, qty, unitPrice, amount, ...nameCells] = cells.slice(buyerIndex);
   const sellerName = cells.slice(0, buyerIndex - 1).join();
-  return { sellerName, sellerAddress: cells[buyerIndex - 1], buyerId, qty, unitPrice, amount, itemName: nameCells.join() };
+  return {
+    sellerName,
+    sellerAddress: cells[buyerIndex - 1],
+    buyerId,
+    qty,
+    unitPrice,
+    amount,
+    itemName: nameCells.join(),
+  };
 }
 
 /** Returns a function that maps the cells of a row below `headerCells` to a record. */

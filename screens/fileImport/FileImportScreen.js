@@ -18,7 +18,12 @@ function ImportActions({ step, file, processedCount, chooseFile, startImport }) 
   if (!file) {
     const isReading = step === 'reading';
     return (
-      <Button icon="document-attach-outline" label={isReading ? t('reading') : t('chooseFile')} isLoading={isReading} onPress={chooseFile} />
+      <Button
+        icon="document-attach-outline"
+        label={isReading ? t('reading') : t('chooseFile')}
+        isLoading={isReading}
+        onPress={chooseFile}
+      />
     );
   }
 

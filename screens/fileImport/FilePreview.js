@@ -16,7 +16,11 @@ const PREVIEW_INVOICE_COUNT = 5;
 function PreviewRow({ invoice: { number, date, storeName, amount, isVoid, isDonated } }) {
   const { t } = useTranslation('fileImport');
   const { formatDate, formatInvoiceNumber, formatMoney } = useFormatters();
-  const amountText = <Text weight="600" isNumeric>{amount === null ? '—' : formatMoney(amount)}</Text>;
+  const amountText = (
+    <Text weight="600" isNumeric>
+      {amount === null ? '—' : formatMoney(amount)}
+    </Text>
+  );
   return (
     <ListRow
       title={storeName ?? formatInvoiceNumber(number)}

@@ -37,7 +37,11 @@ export function readInvoiceFile({ uri, size }) {
 export function importInvoiceFile({ invoices, skippedRows }, { onProgress } = {}) {
   return async (dispatch) => {
     const { addedCount, duplicateCount, invalidDrafts } = await dispatch(importInvoices(invoices, { onProgress }));
-    const invalidRows = invalidDrafts.map(({ number }) => ({ rowNumber: null, reason: 'INVOICE_INVALID', text: number }));
+    const invalidRows = invalidDrafts.map(({ number }) => ({
+      rowNumber: null,
+      reason: 'INVOICE_INVALID',
+      text: number,
+    }));
     return { addedCount, duplicateCount, skippedRows: [...invalidRows, ...skippedRows] };
   };
 }

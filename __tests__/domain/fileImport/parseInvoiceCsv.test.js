@@ -30,7 +30,9 @@ function buildPortalFile(...rows) {
 function resave(text, { delimiter = ',', mapCells = (cells) => cells } = {}) {
   const rows = text.split(/\r?\n/).map((line) => line.split(','));
   const width = Math.max(...rows.map((cells) => cells.length));
-  return rows.map((cells) => mapCells([...cells, ...Array(width - cells.length).fill('')]).join(delimiter)).join('\r\n');
+  return rows
+    .map((cells) => mapCells([...cells, ...Array(width - cells.length).fill('')]).join(delimiter))
+    .join('\r\n');
 }
 
 describe('portal download', () => {
@@ -64,18 +66,24 @@ describe('portal download', () => {
     expect(parseInvoices(PORTAL)[index]).toMatchObject(expected);
   });
 
-  test.each(['"特價', '12" 披薩', '"A"級蛋', '1,2,3,4', '=SUM(A1)'])('keeps the item name %s and the next row', (name) => {
-    const [{ items }] = parseInvoices(buildPortalFile({ name }, { name: '茶"' }));
+  test.each(['"特價', '12" 披薩', '"A"級蛋', '1,2,3,4', '=SUM(A1)'])(
+    'keeps the item name %s and the next row',
+    (name) => {
+      const [{ items }] = parseInvoices(buildPortalFile({ name }, { name: '茶"' }));
 
-    expect(items.map((item) => item.name)).toEqual([name, '茶"']);
-  });
+      expect(items.map((item) => item.name)).toEqual([name, '茶"']);
+    },
+  );
 
   test('reads a quoted item name that spans lines', () => {
     expect(parseInvoices(buildPortalFile({ name: '"進場\n""出場"""' }))[0].items[0].name).toBe('進場\n"出場"');
   });
 
   test('does not double a total when overlapping downloads are pasted together', () => {
-    expect(parseInvoices(`${buildPortalFile({})}\n${buildPortalFile({})}`)).toMatchObject([{ amount: 30 }, { amount: 30 }]);
+    expect(parseInvoices(`${buildPortalFile({})}\n${buildPortalFile({})}`)).toMatchObject([
+      { amount: 30 },
+      { amount: 30 },
+    ]);
   });
 
   test('restores the leading zeros of a seller ID', () => {
@@ -186,7 +194,9 @@ describe('skipped rows', () => {
   });
 
   test('leaves the total of an invoice that lost a row unknown', () => {
-    expect(parseInvoices(buildPortalFile({}, { amount: 'n/a' }))).toMatchObject([{ number: 'AB10000005', amount: null }]);
+    expect(parseInvoices(buildPortalFile({}, { amount: 'n/a' }))).toMatchObject([
+      { number: 'AB10000005', amount: null },
+    ]);
   });
 
   test('skips a row whose shifted cells were then reordered', () => {
@@ -205,9 +215,15 @@ describe('skipped rows', () => {
 
 test('never throws on a damaged file', () => {
   const insertion = fc.string({ unit: fc.constantFrom(...'",|;\t\r\nMD*0 -') });
-  const property = fc.property(fc.constantFrom(PORTAL, EMAIL, LEGACY), fc.nat(900), fc.nat(60), insertion, (text, start, length, insertedText) => {
-    expect(() => parseInvoiceCsv(text.slice(0, start) + insertedText + text.slice(start + length))).not.toThrow();
-  });
+  const property = fc.property(
+    fc.constantFrom(PORTAL, EMAIL, LEGACY),
+    fc.nat(900),
+    fc.nat(60),
+    insertion,
+    (text, start, length, insertedText) => {
+      expect(() => parseInvoiceCsv(text.slice(0, start) + insertedText + text.slice(start + length))).not.toThrow();
+    },
+  );
 
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
