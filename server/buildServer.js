@@ -1,6 +1,4 @@
 import { readdir } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-import autoload from '@fastify/autoload';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { registerAuthentication } from './auth/authentication.js';
@@ -11,17 +9,16 @@ import { createJobQueue } from './core/jobQueue.js';
 import { logSerializers } from './core/logSerializers.js';
 import { registerOpenApi } from './core/openApi.js';
 import { registerRateLimits } from './core/rateLimits.js';
+import { registerPlugins } from './core/registerPlugins.js';
 
-const FEATURE_PLUGIN_PATTERN = /^\/(routes|jobs)\.js$/;
+const FEATURE_PLUGIN_PATTERN = /^(routes|jobs)\.js$/;
 const REQUEST_TIMEOUT_MS = 60_000;
 const STARTUP_TIMEOUT_MS = 60_000;
 
-/** Autoloads each subdirectory separately: autoload treats server/ itself as one plugin because of its package.json. */
 async function registerFeatures(app) {
   for (const entry of await readdir(new URL('.', import.meta.url), { withFileTypes: true })) {
-    if (!entry.isDirectory()) continue;
-    const dir = fileURLToPath(new URL(entry.name, import.meta.url));
-    app.register(autoload, { dir, matchFilter: FEATURE_PLUGIN_PATTERN, maxDepth: 0, forceESM: true });
+    if (entry.isDirectory())
+      await registerPlugins(app, new URL(`${entry.name}/`, import.meta.url), FEATURE_PLUGIN_PATTERN);
   }
 }
 

@@ -1,9 +1,8 @@
-import { fileURLToPath } from 'node:url';
-import autoload from '@fastify/autoload';
 import cors from '@fastify/cors';
 import { buildServer } from '../../server/buildServer.js';
 import { parseConfig } from '../../server/config.js';
 import { migrateDatabase } from '../../server/core/migrateDatabase.js';
+import { registerPlugins } from '../../server/core/registerPlugins.js';
 import { getPlatformEnvironment, startFakePlatform } from '../platform/startFakePlatform.js';
 
 const PREVIEW_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -31,7 +30,7 @@ export async function buildDevServer({ environment, mailer, logStream }) {
   app.decorate('platform', platform);
   app.addHook('onClose', () => platform.close());
   app.register(cors, { origin: PREVIEW_ORIGIN_PATTERN, methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  app.register(autoload, { dir: fileURLToPath(new URL('../routes', import.meta.url)), forceESM: true });
+  await registerPlugins(app, new URL('../routes/', import.meta.url));
   await app.ready();
   return app;
 }

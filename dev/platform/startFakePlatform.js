@@ -1,6 +1,5 @@
-import { fileURLToPath } from 'node:url';
-import autoload from '@fastify/autoload';
 import Fastify from 'fastify';
+import { registerPlugins } from '../../server/core/registerPlugins.js';
 import { FAKE_API_KEY, FAKE_APP_ID, FAKE_BILL_GATEWAY_KEY } from './credentials.js';
 
 /**
@@ -13,7 +12,7 @@ export async function startFakePlatform() {
   platform.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, async (_request, body) =>
     Object.fromEntries(new URLSearchParams(body)),
   );
-  platform.register(autoload, { dir: fileURLToPath(new URL('routes', import.meta.url)), forceESM: true });
+  await registerPlugins(platform, new URL('routes/', import.meta.url));
   await platform.listen({ host: '127.0.0.1', port: 0 });
   return platform;
 }

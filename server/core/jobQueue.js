@@ -42,13 +42,17 @@ export function createJobQueue({ db, log }) {
   }
 
   async function createQueues() {
-    await boss.start();
-    for (const { name, queueOptions } of definitions.values()) {
-      const options = { policy: 'short', ...DEFAULT_QUEUE_OPTIONS, ...queueOptions };
-      await boss.createQueue(name, options);
-      // createQueue keeps the options of an existing queue.
-      await boss.updateQueue(name, options);
-    }
+    await db.runTransaction(async (client) => {
+      // Instances that create queues at the same time deadlock. This transaction only holds the lock.
+      await client.query("select pg_advisory_xact_lock(hashtext('create-queues'))");
+      await boss.start();
+      for (const { name, queueOptions } of definitions.values()) {
+        const options = { policy: 'short', ...DEFAULT_QUEUE_OPTIONS, ...queueOptions };
+        await boss.createQueue(name, options);
+        // createQueue keeps the options of an existing queue.
+        await boss.updateQueue(name, options);
+      }
+    });
   }
 
   async function sendStartupJobs() {

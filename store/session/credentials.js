@@ -1,5 +1,6 @@
 // These are thunks instead of RTK Query mutations, which would put passwords into Redux actions.
-import { requestData, startSession } from './thunks.js';
+import { requestData } from '../api.js';
+import { startSession } from './thunks.js';
 
 function requestSession(url, data) {
   return async (dispatch) => {

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import { getVerifyCodeKey, SESSION_KEY } from '../../services/secureKeys.js';
 import { GUEST_ACCOUNT_ID } from '../account/slice.js';
 import { eraseAccountData, openAccount } from '../account/thunks.js';
-import { api, sendRequest } from '../api.js';
+import { api, requestData, sendRequest } from '../api.js';
 import { parseJson } from '../storage/jsonStorage.js';
 import { getDeviceKey } from '../storage/keys.js';
 import { writeFailed } from '../storage/slice.js';
@@ -17,15 +17,6 @@ import {
 
 // This entry decides who is signed in. The iOS keychain outlives an uninstall, so a token alone is not a session.
 const USER_KEY = getDeviceKey('user');
-
-/** Resolves to the response body of the axios request `config`, or rejects with its `{ status, code, message }`. */
-export function requestData(config) {
-  return async (dispatch) => {
-    const { data, error } = await dispatch(sendRequest(config));
-    if (error) throw Object.assign(new Error(error.message), error);
-    return data;
-  };
-}
 
 /** Loads the stored session into the session slice, without waiting for the network. */
 export function restoreSession() {
@@ -117,3 +108,5 @@ export function updateUser(changes) {
     await dispatch(storeUser(await dispatch(requestData({ method: 'PATCH', url: '/me', data: changes }))));
   };
 }
+
+export { requestData };
