@@ -74,5 +74,6 @@ export default {
       },
     ],
     './plugins/withStorageLimit.cjs',
+    './plugins/withWidgets.cjs',
   ],
 };
