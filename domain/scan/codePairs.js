@@ -20,6 +20,8 @@ function hasUnreadCandidate(right, sightings) {
 }
 
 function isCandidate({ left, right, score }) {
+  // Two receipts of the same purchase have the same right code, which then never seems to leave the view.
+  if (right.isPaired) return score === CONTINUATION_SCORES.countAndTotalMatch && right.lastSeenMs >= left.firstSeenMs;
   if (score === CONTINUATION_SCORES.countAndTotalMatch) return true;
   return score !== CONTINUATION_SCORES.none && wereVisibleTogether(left, right);
 }
@@ -36,9 +38,8 @@ function hasCompetitor(pair, candidates) {
  * @param sightings Results of `classifyBarcode` with `text`, `firstSeenMs`, `lastSeenMs` and `isPaired`.
  */
 export function findCodePairs(sightings) {
-  const unpairedSightings = sightings.filter(({ isPaired }) => !isPaired);
-  const lefts = unpairedSightings.filter(({ kind }) => kind === 'leftQr');
-  const candidates = unpairedSightings
+  const lefts = sightings.filter(({ kind, isPaired }) => kind === 'leftQr' && !isPaired);
+  const candidates = sightings
     .filter((sighting) => sighting.kind === 'rightQr' && !hasUnreadCandidate(sighting, sightings))
     .flatMap((right) => lefts.map((left) => ({ left, right, score: scoreContinuation(left.text, right.text) })))
     .filter(isCandidate);

@@ -2,10 +2,12 @@ import { uniq } from 'es-toolkit';
 import { MAX_AMOUNT, parseAmount } from '../amounts.js';
 import { getPeriodId } from '../periods.js';
 import { normalizeText } from '../text.js';
-import { findPrintedDates, findPrintedPeriods } from './printedDates.js';
+import { findPeriodLineIndex, findPrintedDates, findPrintedPeriods } from './printedDates.js';
 import { findPrintedNumbers, findUnlabelledDigits } from './printedNumber.js';
 
 const MAX_LINE_LENGTH = 300;
+// Every kind of invoice prints its number beside its period. A number elsewhere may identify something else.
+const MAX_LINE_DISTANCE = 3;
 // Recognition mixes Traditional and Simplified forms, and splits 計 into 言十 or 信十.
 const TOTAL_PATTERN =
   /(?:[總总德] ?(?:[言信]? ?[計计十]|金? ?[額额])|合 ?[計计])[ :]*(?:NT)?\$? ?([\d,]+)(?![\d,.A-Za-z]| ?[項项件個點])/g;
@@ -59,15 +61,15 @@ function buildReading(lines, number, isNumberClear) {
  * Reads an invoice from the recognized `lines` of one photo. Returns null when they hold no invoice number.
  *
  * @returns `{ number, periodId, date, amount, sellerId, isConsistent, isConfident }`, with null for unclear values.
- *   `isConsistent`: one intact number, one printed period, and no conflicting date. `isConfident`: a date also
+ *   `isConsistent`: one intact number beside one printed period, and no conflicting date. `isConfident`: a date also
  *   confirms the period.
  */
 export function parseInvoiceText(lines) {
   const normalizedLines = normalizeLines(lines);
-  const candidates = findPrintedNumbers(normalizedLines);
+  const candidates = findPrintedNumbers(normalizedLines, findPeriodLineIndex(normalizedLines));
   if (candidates.length === 0) return null;
-  const [{ number, isExact }] = candidates;
-  return buildReading(normalizedLines, number, isExact && candidates.length === 1);
+  const [{ number, isExact, lineDistance }] = candidates;
+  return buildReading(normalizedLines, number, isExact && lineDistance <= MAX_LINE_DISTANCE && candidates.length === 1);
 }
 
 /** Reads an invoice whose pale letters were not recognized: `number` is 8 digits. Requires a printed period. */

@@ -39,6 +39,11 @@ export function findPrintedPeriods(lines) {
   return uniq(lines.flatMap(findLinePeriods));
 }
 
+/** Returns the index of the first of normalized `lines` that prints a period, or -1. */
+export function findPeriodLineIndex(lines) {
+  return lines.findIndex((line) => findLinePeriods(line).length > 0);
+}
+
 /** Lists the distinct valid dates printed in normalized `lines`, in reading order. */
 export function findPrintedDates(lines) {
   return uniq(lines.flatMap(findLineDates));

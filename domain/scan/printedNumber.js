@@ -1,9 +1,12 @@
-import { uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 
 const DIGITS_BY_LOOKALIKE = { O: '0', D: '0', Q: '0', I: '1', L: '1', '|': '1', Z: '2', S: '5', G: '6', B: '8' };
 const LETTERS_BY_LOOKALIKE = { 0: 'Q', 2: 'Z', 5: 'S', 6: 'G', 8: 'B' };
 
 const EXACT_NUMBER_PATTERN = /(?<![A-Za-z\d#])([A-Z]{2})[ -]{0,4}(\d{8})(?![A-Za-z\d]|-\d)/g;
+// A logo printed along the paper's edge can join the number: "MartAB-12345678Mart".
+const JOINED_NUMBER_PATTERN = /(?<![A-Z#])([A-Z]{2})-+(\d{8})(?!-?\d)/g;
+// Two letters, or a letter and a lookalike digit before a dash; then 8 digits or lookalike letters, possibly spaced.
 const DAMAGED_NUMBER_PATTERN =
   /(?<![A-Z\d#])(?:([A-Z] ?[A-Z])[ .·_~=一-]{0,4}|([A-Z][02568]|[02568][A-Z]) ?-+ ?)((?:[\dODQIL|ZSGB] ?){7}[\dODQIL|ZSGB])(?![A-Z\d])/g;
 const MIN_INTACT_DIGIT_COUNT = 6;
@@ -17,8 +20,8 @@ function findUnlabelledMatches(line, pattern) {
   return [...line.matchAll(pattern)].filter(({ index }) => !OTHER_NUMBER_LABEL_PATTERN.test(line.slice(0, index)));
 }
 
-function findExactNumbers(line) {
-  return findUnlabelledMatches(line, EXACT_NUMBER_PATTERN).map(([, letters, digits]) => letters + digits);
+function findIntactNumbers(line, pattern) {
+  return findUnlabelledMatches(line, pattern).map(([, letters, digits]) => letters + digits);
 }
 
 function replaceLookalikes(text, replacements) {
@@ -37,22 +40,29 @@ function findRepairedNumbers(line) {
 }
 
 /** Handwritten invoices print the letters far enough from the digits to be recognized as separate lines. */
-function findSplitNumbers(lines) {
-  return lines.flatMap((line, index) =>
-    /^[A-Z]{2}[ -]*$/.test(line) && DIGITS_LINE_PATTERN.test(lines[index + 1])
-      ? line.slice(0, 2) + lines[index + 1]
-      : [],
-  );
+function findSplitNumbers(line, nextLine) {
+  return /^[A-Z]{2}[ -]*$/.test(line) && DIGITS_LINE_PATTERN.test(nextLine) ? [line.slice(0, 2) + nextLine] : [];
 }
 
-/** Lists the distinct invoice numbers in normalized `lines` as `{ number, isExact }`, the most reliable first. */
-export function findPrintedNumbers(lines) {
-  const inexactNumbers = [...findSplitNumbers(lines), ...lines.flatMap(findRepairedNumbers)];
-  const candidates = [
-    ...lines.flatMap(findExactNumbers).map((number) => ({ number, isExact: true })),
-    ...inexactNumbers.map((number) => ({ number, isExact: false })),
-  ];
-  return uniqBy(candidates, ({ number }) => number).filter(({ number }) => !LABEL_LETTERS.includes(number.slice(0, 2)));
+/**
+ * Lists the distinct invoice numbers in normalized `lines`, the most likely first, as
+ * `{ number, isExact, lineDistance }`. `lineDistance` is measured from `periodLineIndex`.
+ */
+export function findPrintedNumbers(lines, periodLineIndex) {
+  const candidates = lines.flatMap((line, index) => {
+    const lineDistance = Math.abs(index - periodLineIndex);
+    const inexactNumbers = [
+      ...findIntactNumbers(line, JOINED_NUMBER_PATTERN),
+      ...findSplitNumbers(line, lines[index + 1]),
+      ...findRepairedNumbers(line),
+    ];
+    return [
+      ...findIntactNumbers(line, EXACT_NUMBER_PATTERN).map((number) => ({ number, isExact: true, lineDistance })),
+      ...inexactNumbers.map((number) => ({ number, isExact: false, lineDistance })),
+    ];
+  });
+  const invoiceCandidates = candidates.filter(({ number }) => !LABEL_LETTERS.includes(number.slice(0, 2)));
+  return uniqBy(orderBy(invoiceCandidates, ['isExact', 'lineDistance'], ['desc', 'asc']), ({ number }) => number);
 }
 
 /** Returns the first line that is 8 digits and does not follow a label, or undefined. */

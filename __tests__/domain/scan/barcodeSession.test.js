@@ -106,6 +106,17 @@ describe('right codes', () => {
     expect(describeDrafts(pairedDrafts)).toEqual(['CC33333333: Tea, Rice']);
   });
 
+  test('pairs the same one with two receipts of the same purchase', () => {
+    const secondBread = buildReceipt('EE55555555', 'Bread', { unitPrice: 70, amount: 100 });
+
+    const { pairedDrafts } = readFrames([
+      [0, bread.left, bread.right],
+      [800, secondBread.left, secondBread.right],
+    ]);
+
+    expect(describeDrafts(pairedDrafts)).toEqual(['AA11111111: Tea, Bread', 'EE55555555: Tea, Bread']);
+  });
+
   test('never gives a receipt of a quickly scanned pile the items of another', () => {
     const cases = readScanCases('invoice-qr.json').filter(({ right }) => right);
     const visibleSides = fc.array(fc.shuffledSubarray(['left', 'right']), { minLength: 1, maxLength: 4 });

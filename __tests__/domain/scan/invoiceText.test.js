@@ -61,6 +61,9 @@ test.each([
 
 test.each([
   ['two numbers', [PERIOD, NUMBER, 'CD-87654321', DATE]],
+  ['another number further from the period', ['CD87654321', '門市', PERIOD, NUMBER, DATE]],
+  ['a number far from the period', [PERIOD, DATE, '紅茶 30', '合計 30', NUMBER]],
+  ['a logo joined to the number', [PERIOD, `Mart${NUMBER}Mart`, DATE]],
   ['two periods', [PERIOD, '115年07-08月', NUMBER, DATE]],
   ['a date in another period', [PERIOD, NUMBER, '2025-10-12']],
   ['no date', [PERIOD, NUMBER]],
