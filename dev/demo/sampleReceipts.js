@@ -27,13 +27,13 @@ const SUPERMARKET = {
 function buildPurchase(store, outcome) {
   const today = getTaipeiDate(Date.now());
   const drawnPeriodId = getLastDrawnPeriodId(today);
-  const digits =
-    outcome === 'win' ? buildMatchingDigits(buildSampleDraw(drawnPeriodId), 4) : randomInt(5_000_000, 50_000_000) * 2;
+  const lastDigits =
+    outcome === 'win' ? buildMatchingDigits(buildSampleDraw(drawnPeriodId), 4).slice(-5) : randomInt(5_000, 50_000) * 2;
   const date = outcome === 'undrawn' ? today : `${getPeriodMonthKeys(drawnPeriodId)[1]}-28`;
   const periodId = getPeriodId(date);
   return {
     ...store,
-    number: `${sampleSize([...'ABCEFHKLMPRTWX'], 2).join('')}${digits}`,
+    number: `${sampleSize([...'ABCEFHKLMPRTWX'], 2).join('')}${randomInt(100, 1000)}${lastDigits}`,
     date,
     periodText: `${periodId.slice(0, 3)}年${periodId.slice(3)}月`,
     amount: sumBy(store.items, ({ qty, unitPrice }) => qty * unitPrice),
@@ -79,7 +79,7 @@ const BUILDERS = {
   win: () => buildElectronicReceipt(buildPurchase(CAFE, 'win')),
   noWin: () => buildElectronicReceipt(buildPurchase(SUPERMARKET, 'noWin')),
   undrawn: () => buildElectronicReceipt(buildPurchase(CAFE, 'undrawn')),
-  damaged: () => buildDamagedReceipt(buildPurchase(CAFE, 'noWin')),
+  damaged: () => buildDamagedReceipt(buildPurchase({ ...CAFE, items: CAFE.items.slice(0, 2) }, 'noWin')),
   traditional: () => buildLongReceipt(buildPurchase(SUPERMARKET, 'noWin'), (number) => number.replace(/^../, '$& ')),
   paleLetters: () => buildLongReceipt(buildPurchase(SUPERMARKET, 'win'), (number) => number.slice(2)),
   unreadable: () => buildLongReceipt(buildPurchase(SUPERMARKET, 'noWin'), (number) => `${number.slice(0, 5)}▒▒▒`),

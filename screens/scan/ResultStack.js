@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { EarlierResultChip, LatestResultChip } from './ResultChips.js';
+import { ResultChip } from './ResultChip.js';
 
 // In a shorter window, a third chip would cover the frame.
 const TALL_WINDOW_HEIGHT = 760;
@@ -12,14 +12,13 @@ export function ResultStack({ scanResults: { results, failedDrafts, retryFailedD
   const { t } = useTranslation('scan');
   const { formatInvoiceNumber } = useFormatters();
   const { height } = useWindowDimensions();
-  const [latestResult, ...earlierResults] = results.slice(0, height >= TALL_WINDOW_HEIGHT ? 3 : 2);
+  const visibleResults = results.slice(0, height >= TALL_WINDOW_HEIGHT ? 3 : 2);
   return (
     <>
-      {latestResult && (
+      {visibleResults.length > 0 && (
         <View style={styles.stack}>
-          <LatestResultChip key={latestResult.key} result={latestResult} />
-          {earlierResults.map((result, index) => (
-            <EarlierResultChip key={result.key} result={result} depth={index + 1} />
+          {visibleResults.map((result, index) => (
+            <ResultChip key={result.key} result={result} depth={index} />
           ))}
         </View>
       )}

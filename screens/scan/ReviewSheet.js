@@ -17,7 +17,7 @@ import { UnreadablePhotoOptions } from './UnreadablePhotoOptions.js';
  */
 export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview }, onConfirm, onSave }) {
   const { t } = useTranslation('scan');
-  const [editedReview, setEditedReview] = useState(null);
+  const [isDirty, setIsDirty] = useState(false);
   const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
   if (reviews.length === 0) return null;
 
@@ -38,9 +38,10 @@ export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview
   return (
     <>
       <BottomSheet
+        isForm
         isVisible
         title={laterReviews.length > 0 ? t('review.titleWithQueue', { title, count: laterReviews.length }) : title}
-        onClose={editedReview === review ? () => setIsDiscardDialogVisible(true) : closeReview}
+        onClose={isDirty ? () => setIsDiscardDialogVisible(true) : closeReview}
       >
         {photo?.uri && (
           <Image source={{ uri: photo.uri }} alt={t('review.photo')} resizeMode="contain" style={styles.photo} />
@@ -49,7 +50,7 @@ export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview
           <ConfirmationForm
             key={key}
             draft={draft}
-            onEdit={() => setEditedReview(review)}
+            onDirtyChange={setIsDirty}
             onSubmit={(confirmedDraft) => submitDraft(onConfirm, confirmedDraft)}
           />
         )}

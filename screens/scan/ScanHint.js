@@ -12,7 +12,7 @@ export function ScanHint({ name, onAction }) {
         {t(`hints.${name}`)}
       </Text>
       {onAction && (
-        <Text variant="section" color="accentText">
+        <Text variant="section" color="accentText" style={styles.action}>
           {t(`hintActions.${name}`)}
         </Text>
       )}
@@ -22,5 +22,6 @@ export function ScanHint({ name, onAction }) {
 
 const styles = StyleSheet.create({
   hint: { alignSelf: 'center', maxWidth: '100%' },
+  action: { flexShrink: 0 },
   message: { flexShrink: 1 },
 });

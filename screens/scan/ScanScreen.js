@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { ScanFrame } from '../../components/ScanFrame.js';
 import { FIXED_COLORS } from '../../constants/colors.js';
 import { GUTTER, SPACING } from '../../constants/layout.js';
@@ -10,6 +11,7 @@ import { useServices } from '../../contexts/ServicesContext.js';
 import { ThemeProvider } from '../../contexts/ThemeContext.js';
 import { INVOICE_BARCODE_TYPES } from '../../domain/scan/barcodeSession.js';
 import { useCamera } from '../../hooks/useCamera.js';
+import { selectAccountId } from '../../store/account/slice.js';
 import { ModeSwitch } from './ModeSwitch.js';
 import { PhotoProgress } from './PhotoProgress.js';
 import { ResultStack } from './ResultStack.js';
@@ -22,7 +24,7 @@ import { usePhotoScanning } from './usePhotoScanning.js';
 import { useScanEvents } from './useScanEvents.js';
 import { useTextScanning } from './useTextScanning.js';
 
-export function ScanScreen() {
+function Scanner() {
   const { camera } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -70,6 +72,7 @@ export function ScanScreen() {
               onReady={handlePreviewReady}
             />
           )}
+          <View style={[styles.statusBarScrim, { height: insets.top }]} />
           <ScanFrame style={[styles.frame, mode === 'text' && styles.textFrame]} />
           <ScanToolbar {...sharedProps} results={scanResults.results} />
           {hint && <ScanHint name={hint} onAction={hintActions[hint]} />}
@@ -86,9 +89,23 @@ export function ScanScreen() {
   );
 }
 
+/** The results and reviews of one account must not outlast it. */
+export function ScanScreen() {
+  const accountId = useSelector(selectAccountId);
+  return <Scanner key={accountId} />;
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: SPACING.md, padding: GUTTER, backgroundColor: FIXED_COLORS.black },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.25,
+    backgroundColor: FIXED_COLORS.black,
+  },
   spacer: { flex: 1, pointerEvents: 'none' },
-  frame: { top: '41%', bottom: '38%', left: '12%', right: '12%' },
-  textFrame: { top: '18%' },
+  frame: { top: '43%', bottom: '35%', left: '11%', right: '11%' },
+  textFrame: { top: '23%' },
 });

@@ -17,15 +17,14 @@ function Tally({ results }) {
   const hasPrize = prizeTotal > 0;
   return (
     <GlassSurface style={styles.tally} onPress={hasPrize ? () => router.push('/wins') : undefined}>
-      <Text variant="section" isNumeric style={styles.tallyText}>
+      <Text variant="section" isNumeric>
         {t('tally.count', { count: invoiceCount })}
-        {hasPrize && ' · '}
-        {hasPrize && (
-          <Text variant="section" color="goldText" isNumeric>
-            {t('tally.prize', { amount: formatMoney(prizeTotal) })}
-          </Text>
-        )}
       </Text>
+      {hasPrize && (
+        <Text variant="section" color="goldText" isNumeric>
+          {t('tally.prize', { amount: formatMoney(prizeTotal) })}
+        </Text>
+      )}
     </GlassSurface>
   );
 }
@@ -57,6 +56,15 @@ export function ScanToolbar({ results, cameraState, isReadingPhotos, onChoosePho
 
 const styles = StyleSheet.create({
   tallySlot: { flex: 1, alignItems: 'flex-start' },
-  tally: { maxWidth: '100%', paddingHorizontal: SPACING.md, paddingVertical: 0, borderRadius: RADII.card },
-  tallyText: { flexShrink: 1 },
+  tally: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.sm,
+    rowGap: 0,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 0,
+    borderRadius: RADII.card,
+  },
 });

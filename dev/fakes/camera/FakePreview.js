@@ -4,7 +4,7 @@ import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { SampleReceipt } from './SampleReceipt.js';
 
 const FRAME_INTERVAL_MS = 250;
-const REFERENCE_WINDOW_HEIGHT = 844;
+const REFERENCE_WINDOW_HEIGHT = 860;
 
 function Scene({ scene }) {
   const { height } = useWindowDimensions();
@@ -12,7 +12,7 @@ function Scene({ scene }) {
   if (scene.uri) return <Image source={{ uri: scene.uri }} resizeMode="contain" style={styles.photo} />;
   if (!scene.headings) return <Text style={styles.caption}>Pasted payload</Text>;
   return (
-    <View style={{ transform: [{ scale: height / REFERENCE_WINDOW_HEIGHT }] }}>
+    <View style={{ transformOrigin: 'bottom', transform: [{ scale: height / REFERENCE_WINDOW_HEIGHT }] }}>
       <SampleReceipt {...scene} />
     </View>
   );
@@ -59,8 +59,8 @@ export function FakePreview({ ref, camera, barcodeTypes, isTorchOn, onBarcode, o
 
 const styles = StyleSheet.create({
   preview: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  stage: { height: '74%', alignItems: 'center', justifyContent: 'center' },
+  stage: { height: '64%', alignItems: 'center', justifyContent: 'flex-end' },
   torchLight: { backgroundColor: 'rgba(255, 244, 214, 0.18)' },
   photo: { width: '86%', height: '70%' },
-  caption: { marginTop: 130, color: '#E6DCCF', fontSize: 14, lineHeight: 21, textAlign: 'center' },
+  caption: { marginBottom: 52, color: '#E6DCCF', fontSize: 14, lineHeight: 21, textAlign: 'center' },
 });

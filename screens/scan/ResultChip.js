@@ -9,6 +9,7 @@ import { RADII, SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { getDrawDate } from '../../domain/periods.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useInvoice } from '../../hooks/useInvoice.js';
 
 const ICONS = {
   win: 'trophy',
@@ -40,7 +41,7 @@ function useResultLabels({ invoice, outcome, isDuplicate }) {
   return { number, icon: ICONS[outcome], title: t(`outcomes.${outcome}`), note };
 }
 
-export function LatestResultChip({ result }) {
+function LatestResultChip({ result }) {
   const { colors } = useTheme();
   const { number, icon, title, note } = useResultLabels(result);
   const isWin = result.outcome === 'win';
@@ -59,20 +60,21 @@ export function LatestResultChip({ result }) {
         <Text variant="title" weight="700" color={color}>
           {title}
         </Text>
-        <Text variant="footnote" color={color}>
+        <View style={styles.details}>
           <Text variant="footnote" color={color} isMonospace>
             {number}
           </Text>
-          {` · ${note}`}
-        </Text>
+          <Text variant="footnote" color={color}>
+            {note}
+          </Text>
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color={color} />
     </GlassSurface>
   );
 }
 
-/** @param depth 1 for the result before the latest. Older chips are narrower. */
-export function EarlierResultChip({ result, depth }) {
+function EarlierResultChip({ result, depth }) {
   const { number, title } = useResultLabels(result);
   return (
     <GlassSurface
@@ -95,8 +97,17 @@ export function EarlierResultChip({ result, depth }) {
   );
 }
 
+/** @param depth 0 for the latest result. Older chips are smaller. */
+export function ResultChip({ result, depth }) {
+  const { invoice, status } = useInvoice(result.invoice.id);
+  const isDeleted = status === 'ready' && invoice === null;
+  if (isDeleted) return null;
+  return depth === 0 ? <LatestResultChip result={result} /> : <EarlierResultChip result={result} depth={depth} />;
+}
+
 const styles = StyleSheet.create({
   latest: { minHeight: 68 },
   earlier: { borderRadius: RADII.button },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   text: { flex: 1 },
 });
