@@ -33,7 +33,7 @@ const MATCH_RULES = [
   (carrier, entry) => hasSameKey(carrier, entry) && carrier.status !== 'removed',
   (carrier, entry) => isLinking(carrier, entry) && hasSameId(carrier, entry),
   (carrier, entry) => isUnconfirmed(carrier, entry) && entry.isNew && hasSameId(carrier, entry),
-  (carrier, entry) => isLinking(carrier, entry) && entry.isNew && carrier.label === entry.name,
+  (carrier, entry) => isLinking(carrier, entry) && carrier.label === entry.name,
   (carrier, entry) => isUnconfirmed(carrier, entry) && entry.isNew && carrier.label === entry.name,
   (carrier, entry) => isLinking(carrier, entry) && entry.isOnlyNewOfKind,
   hasSameKey,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { normalizeText } from '../text.js';
 
 export const MOBILE_BARCODE_CARD_TYPE = '3J0002';
+export const PORTAL_URL = 'https://www.einvoice.nat.gov.tw/';
 
 const MAX_VERIFY_CODE_LENGTH = 64;
 

@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { PORTAL_URL } from '../../domain/carrier/mobileBarcode.js';
 
 const PAGE_PATHS = {
   register: 'generalCarrierRegBlank',
   link: 'carrierLinkBlank',
   prizeAccount: 'carrierBankAccBlank',
 };
-// The public portal offers the same tasks behind its own sign-in, and needs no AppID.
-const PORTAL_URL = 'https://www.einvoice.nat.gov.tw/';
 
 export default async function registerMinistryPageRoutes(app) {
   const { platformApiUrl, platformAppId } = app.config;
@@ -21,6 +20,7 @@ export default async function registerMinistryPageRoutes(app) {
       },
     },
     async ({ userId, params }) => {
+      // The public portal offers the same tasks behind its own sign-in, and needs no AppID.
       if (!platformAppId) return { url: PORTAL_URL, fields: null };
       const url = `${platformApiUrl}/PB2CAPIVAN/APIService/${PAGE_PATHS[params.name]}`;
       return { url, fields: { appID: platformAppId, uuid: userId } };

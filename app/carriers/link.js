@@ -1,0 +1,1 @@
+export { LinkCarrierScreen as default } from '../../screens/carriers/LinkCarrierScreen.js';

@@ -1,0 +1,66 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button.js';
+import { goBack } from '../../components/navigation.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { useToast } from '../../hooks/useToast.js';
+import { markBillInvoiceLinked } from '../../store/bills/thunks.js';
+import { BillReader } from './BillReader.js';
+import { CarrierForm } from './CarrierForm.js';
+import { CarrierGate } from './CarrierGate.js';
+import { LINK_METHODS, LinkMethodList } from './LinkMethodList.js';
+import { NfcReader } from './NfcReader.js';
+
+const READERS_BY_METHOD = { nfc: NfcReader, utility: BillReader };
+
+/** Reads the carrier if `method` has a reader, then shows the form with what was read. */
+function LinkSteps({ method, barcode, billId }) {
+  const { t } = useTranslation('carriers');
+  const dispatch = useDispatch();
+  const { showError } = useToast();
+  const [initialValues, setInitialValues] = useState(null);
+  const Reader = READERS_BY_METHOD[method];
+
+  function finishLink() {
+    if (billId) dispatch(markBillInvoiceLinked(billId)).catch(showError);
+    goBack();
+  }
+
+  if (Reader && !initialValues) {
+    return (
+      <Screen
+        title={t(`methods.${method}.title`)}
+        footer={<Button variant="secondary" label={t('typeInstead')} onPress={() => setInitialValues({})} />}
+      >
+        <OfflineBanner message={t('offline')} />
+        <Reader onRead={setInitialValues} />
+      </Screen>
+    );
+  }
+  const kind = method === 'nfc' ? 'transitCard' : method;
+  return <CarrierForm kind={kind} initialValues={initialValues ?? {}} barcode={barcode} onLinked={finishLink} />;
+}
+
+/** The parameter `kind` is one of `LINK_METHODS`. `billId` is a paid bill to mark once the link is confirmed. */
+export function LinkCarrierScreen() {
+  const { t } = useTranslation('carriers');
+  const { kind: method, billId } = useLocalSearchParams();
+
+  return (
+    <CarrierGate title={t('link')}>
+      {({ code }) =>
+        LINK_METHODS.includes(method) ? (
+          <LinkSteps key={method} method={method} barcode={code} billId={billId} />
+        ) : (
+          <Screen title={t('link')}>
+            <OfflineBanner message={t('offline')} />
+            <LinkMethodList onSelect={(kind) => router.setParams({ kind })} />
+          </Screen>
+        )
+      }
+    </CarrierGate>
+  );
+}
