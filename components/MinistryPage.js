@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { GUTTER, HEIGHTS, RADII, SPACING } from '../constants/layout.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useBackHandler } from '../hooks/useBackHandler.js';
 import { useCopyText } from '../hooks/useCopyText.js';
 import { useGetMinistryPageQuery } from '../store/carrier/api.js';
 import { Button } from './Button.js';
@@ -66,13 +67,7 @@ function PageOverlay({ name, extraFields, details = [], onClose }) {
   const { colors } = useTheme();
 
   useEffect(() => Keyboard.dismiss(), []);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackHandler(onClose);
 
   const doneButton = <Button isCompact variant="text" label={t('common:done')} onPress={() => onClose()} />;
   return (
