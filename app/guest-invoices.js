@@ -1,0 +1,1 @@
+export { GuestInvoicesScreen as default } from '../screens/account/GuestInvoicesScreen.js';

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner.js';
+import { ListGroup } from '../../components/ListGroup.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Screen } from '../../components/Screen.js';
+import { SectionHeader } from '../../components/SectionHeader.js';
+import { SyncStatusGroup } from '../../components/sync/SyncStatusGroup.js';
+import { getTaipeiDate } from '../../domain/dates.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { selectUser } from '../../store/session/slice.js';
+import { AccountGate } from './AccountGate.js';
+import { ExpiredSessionBanner } from './ExpiredSessionBanner.js';
+import { ProfileCard } from './ProfileCard.js';
+import { RenameSheet } from './RenameSheet.js';
+import { useGuestInvoiceCount } from './useGuestInvoiceCount.js';
+
+function MemberAccount() {
+  const { t } = useTranslation('account');
+  const { formatDate } = useFormatters();
+  const user = useSelector(selectUser);
+  const guestInvoiceCount = useGuestInvoiceCount();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const joinDate = formatDate(getTaipeiDate(Date.parse(user.createdAt)));
+
+  return (
+    <Screen title={t('title')}>
+      <ProfileCard title={user.displayName} caption={user.email} />
+      <ExpiredSessionBanner />
+      <SectionHeader title={t('sections.backup')} />
+      <SyncStatusGroup />
+      {guestInvoiceCount > 0 && (
+        <Banner
+          icon="phone-portrait-outline"
+          message={t('guestInvoices.banner', { count: guestInvoiceCount })}
+          action={{ label: t('guestInvoices.open'), onPress: () => router.push('/guest-invoices') }}
+        />
+      )}
+      <SectionHeader title={t('sections.profile')} />
+      <ListGroup>
+        <ListRow icon="create-outline" title={t('rename')} onPress={() => setIsRenaming(true)} />
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('changePassword.title')}
+          onPress={() => router.push('/change-password')}
+        />
+        <ListRow icon="calendar-outline" title={t('joinDate')} value={joinDate} />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          isDestructive
+          icon="trash-outline"
+          title={t('deletion.member.title')}
+          onPress={() => router.push('/delete-data')}
+        />
+      </ListGroup>
+      <RenameSheet isVisible={isRenaming} displayName={user.displayName} onClose={() => setIsRenaming(false)} />
+    </Screen>
+  );
+}
+
+export function AccountScreen() {
+  const { t } = useTranslation('account');
+  return (
+    <AccountGate isUsableOffline title={t('title')}>
+      <MemberAccount />
+    </AccountGate>
+  );
+}
