@@ -1,5 +1,5 @@
 // The table is written by scripts/generateDistricts.js.
-import { keyBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 import table from './districts.generated.json' with { type: 'json' };
 
 /** The 22 cities and counties in their customary order, as `{ code, name, nameEn }`. */
@@ -10,3 +10,4 @@ export const DISTRICTS = table.districts;
 
 export const COUNTIES_BY_CODE = keyBy(COUNTIES, ({ code }) => code);
 export const DISTRICTS_BY_CODE = keyBy(DISTRICTS, ({ code }) => code);
+export const DISTRICTS_BY_COUNTY_CODE = groupBy(DISTRICTS, ({ countyCode }) => countyCode);

@@ -1,0 +1,1 @@
+export { AnalysisInvoicesScreen as default } from '../../screens/analysis/AnalysisInvoicesScreen.js';

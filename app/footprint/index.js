@@ -1,0 +1,1 @@
+export { FootprintScreen as default } from '../../screens/footprint/FootprintScreen.js';

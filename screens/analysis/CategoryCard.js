@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card.js';
+import { ColorSwatch } from '../../components/ColorSwatch.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { CATEGORY_STYLES } from '../../constants/categories.js';
+import { HEIGHTS, SPACING } from '../../constants/layout.js';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { buildCategorySlices } from '../../domain/analysis/chartScales.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth.js';
+import { DonutChart } from './DonutChart.js';
+import { openInvoices } from './navigation.js';
+
+const SPARE_TONES = ['teal', 'pink', 'purple', 'blue', 'green'];
+const MAX_DONUT_SIZE = 160;
+
+/** Gives each slice its category's tone, or a spare one when a larger slice has taken that. */
+function assignTones(slices) {
+  const tones = slices.map(({ category }) => CATEGORY_STYLES[category].tone);
+  for (const [index, tone] of tones.entries()) {
+    if (tones.indexOf(tone) < index) tones[index] = SPARE_TONES.find((spareTone) => !tones.includes(spareTone));
+  }
+  return tones;
+}
+
+function LegendRow({ slice }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  return (
+    <Touchable onPress={slice.onPress} style={styles.legendRow}>
+      <ColorSwatch color={slice.color} />
+      <View style={styles.fill}>
+        <Text variant="footnote" weight="500">
+          {t(`categories.${slice.category}`)}
+        </Text>
+        <Text variant="caption" color="secondary" isNumeric>
+          {formatMoney(slice.total)}
+        </Text>
+      </View>
+      <Text variant="section" isNumeric>
+        {slice.percent === 0 ? '<1%' : `${slice.percent}%`}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CategoryCard({ range, categories, invoiceCount }) {
+  const { t } = useTranslation('analysis');
+  const { colors, tones } = useTheme();
+  const { formatNumber } = useFormatters();
+  const [cardWidth, onLayout] = useLayoutWidth();
+  const categorySlices = buildCategorySlices(categories);
+  const sliceTones = assignTones(categorySlices);
+  const slices = categorySlices.map((slice, index) => ({
+    ...slice,
+    key: slice.category,
+    color: slice.category === 'other' ? colors.outline : tones[sliceTones[index]].solid,
+    onPress: () => openInvoices({ range, dimension: 'category', groupKey: slice.keys.join() }),
+  }));
+
+  return (
+    <Card onLayout={onLayout} style={styles.card}>
+      <DonutChart slices={slices} size={Math.min(Math.round(cardWidth * 0.36), MAX_DONUT_SIZE)}>
+        <Text variant="title" weight="700" maxFontSizeMultiplier={1.1}>
+          {formatNumber(invoiceCount)}
+        </Text>
+        <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
+          {t('invoiceUnit', { count: invoiceCount })}
+        </Text>
+      </DonutChart>
+      <View style={styles.fill}>
+        {slices.map((slice) => (
+          <LegendRow key={slice.key} slice={slice} />
+        ))}
+        {slices.length === 0 && (
+          <Text variant="footnote" color="secondary">
+            {t('noAmounts')}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
+  legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: HEIGHTS.touchTarget },
+  fill: { flex: 1 },
+});

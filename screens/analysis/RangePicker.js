@@ -1,0 +1,61 @@
+import { uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chip } from '../../components/Chip.js';
+import { OptionSheet } from '../../components/OptionSheet.js';
+import { RangeStepper } from '../../components/RangeStepper.js';
+import { Row } from '../../components/Row.js';
+import { SPACING } from '../../constants/layout.js';
+import { addRanges, getYearRange, isYearRange } from '../../domain/analysis/ranges.js';
+import { getMonthKey } from '../../domain/dates.js';
+import { useMonthSummaries } from '../../hooks/useMonthSummaries.js';
+import { useToday } from '../../hooks/useToday.js';
+import { useRangeFormatter } from './useRangeFormatter.js';
+
+export function RangePicker({ range, onChange }) {
+  const { t } = useTranslation('analysis');
+  const formatRange = useRangeFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const monthKeys = uniq([...Object.keys(useMonthSummaries()), getMonthKey(useToday())])
+    .sort()
+    .reverse();
+  const unit = isYearRange(range) ? 'year' : 'month';
+  const ranges = unit === 'year' ? uniq(monthKeys.map(getYearRange)) : monthKeys;
+  const monthRange =
+    unit === 'month' ? range : (monthKeys.find((monthKey) => monthKey.startsWith(range)) ?? `${range}-12`);
+
+  function buildStep(direction, rangeCount, isDisabled) {
+    return { label: t(`${unit}.${direction}`), isDisabled, onPress: () => onChange(addRanges(range, rangeCount)) };
+  }
+
+  return (
+    <Row gap={SPACING.xs} justify="space-between" style={styles.picker}>
+      <RangeStepper
+        label={formatRange(range)}
+        hint={t(`${unit}.choose`)}
+        onPress={() => setIsSheetOpen(true)}
+        previous={buildStep('previous', -1, range <= ranges.at(-1))}
+        next={buildStep('next', 1, range >= ranges[0])}
+      />
+      <Row gap={SPACING.xs}>
+        <Chip label={t('month.name')} isSelected={unit === 'month'} onPress={() => onChange(monthRange)} />
+        <Chip label={t('year.name')} isSelected={unit === 'year'} onPress={() => onChange(getYearRange(range))} />
+      </Row>
+      {isSheetOpen && (
+        <OptionSheet
+          isVisible
+          title={t(`${unit}.choose`)}
+          options={ranges.map((value) => ({ value, label: formatRange(value) }))}
+          value={range}
+          onSelect={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexWrap: 'wrap', marginRight: -6 },
+});

@@ -1,0 +1,27 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { RANGE_PATTERN } from '../../domain/analysis/ranges.js';
+import { getMonthKey } from '../../domain/dates.js';
+import { useMonthSummaries } from '../../hooks/useMonthSummaries.js';
+import { useToday } from '../../hooks/useToday.js';
+
+/** Returns the route's `range`. Like the Passbook, it defaults to the newest month that has invoices. */
+export function useRangeParam() {
+  const { range } = useLocalSearchParams();
+  const monthSummaries = useMonthSummaries();
+  const today = useToday();
+  return RANGE_PATTERN.test(range) ? range : (Object.keys(monthSummaries).sort().at(-1) ?? getMonthKey(today));
+}
+
+/** Lists the invoices of `range`. With `dimension`, only those of `groupKey`; categories are joined with commas. */
+export function openInvoices(params) {
+  router.push({ pathname: '/analysis/invoices', params });
+}
+
+/** `subject` is `categories`, `stores` or `items`. */
+export function openRanking(range, subject) {
+  router.push({ pathname: '/analysis/ranking', params: { range, subject } });
+}
+
+export function openItem(range, itemKey) {
+  router.push({ pathname: '/analysis/item', params: { range, itemKey } });
+}

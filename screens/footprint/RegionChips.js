@@ -1,0 +1,48 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip.js';
+import { GUTTER, SPACING } from '../../constants/layout.js';
+import { COUNTIES } from '../../domain/districts/districts.js';
+import { useRegionNames } from './useRegionNames.js';
+
+// Part of the previous chip stays visible, to show that the row scrolls back.
+const SCROLL_INSET = 72;
+
+/** `countyCode` is null for the whole nation. */
+export function RegionChips({ countyCode, onChange }) {
+  const { t } = useTranslation('footprint');
+  const { getName } = useRegionNames();
+  const scrollViewRef = useRef(null);
+  const offsetsRef = useRef(new Map());
+  const regions = [
+    { code: null, label: t('nation') },
+    ...COUNTIES.map((county) => ({ code: county.code, label: getName(county) })),
+  ];
+
+  useEffect(() => {
+    const offset = offsetsRef.current.get(countyCode) ?? 0;
+    scrollViewRef.current.scrollTo({ x: Math.max(offset - SCROLL_INSET, 0) });
+  }, [countyCode]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {regions.map(({ code, label }) => (
+        <View key={String(code)} onLayout={({ nativeEvent }) => offsetsRef.current.set(code, nativeEvent.layout.x)}>
+          <Chip label={label} isSelected={code === countyCode} onPress={() => onChange(code)} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
+});
