@@ -1,0 +1,34 @@
+import { kebabCase } from 'es-toolkit';
+import { buildDemoInvoices } from '../../dev/demo/invoices.js';
+import { getTaipeiDate } from '../../domain/dates.js';
+import { COUNTIES } from '../../domain/districts/districts.js';
+import { test } from '../support/fixtures.js';
+
+const invoices = buildDemoInvoices(getTaipeiDate(Date.now()));
+
+test('Footprint Map states', async ({ app, page, server }) => {
+  await app.open('/footprint');
+  await app.capture('footprint/guest');
+  await app.open('/footprint', { session: await server.registerMember() });
+  await app.waitForText('Townships');
+  await app.capture('footprint/empty');
+  await app.dispatch('seedDevice', { invoices });
+  await app.waitForText('Not on the map');
+  await app.capture('footprint/nation');
+  await page.getByTestId('district-10008020').click();
+  await app.capture('footprint/selected');
+  await page.getByText(/^Boundaries/).scrollIntoViewIfNeeded();
+  await app.capture('footprint/notes');
+  await app.pressButton(/^Puli/);
+  await app.waitForText('埔里店');
+  await app.capture('footprint/district');
+});
+
+test('Footprint Map of each county', async ({ app, server }) => {
+  test.slow();
+  await app.open('/footprint', { session: await server.registerMember(), invoices });
+  for (const { nameEn } of COUNTIES) {
+    await app.pressButton(nameEn);
+    await app.capture(`footprint/counties/${kebabCase(nameEn)}`);
+  }
+});
