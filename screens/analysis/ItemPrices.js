@@ -1,4 +1,4 @@
-import { minBy, uniq } from 'es-toolkit';
+import { compact, minBy, uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
@@ -31,16 +31,20 @@ function StorePriceRow({ store, isCheapest }) {
   const { t } = useTranslation('analysis');
   const { formatDate, formatMoney } = useFormatters();
   const describeStore = useStoreDescriber();
+  const { name } = describeStore(store.invoices[0]);
+  const price = formatMoney(getLatestPrice(store));
+  const details = `${t('purchaseCount', { count: store.count })} · ${formatDate(store.prices.at(-1).date)}`;
   return (
     <ListRow
       accessible
+      aria-label={compact([name, price, isCheapest && t('item.cheapest'), details]).join(', ')}
       leading={<ColorSwatch color={store.color} />}
-      title={describeStore(store.invoices[0]).name}
-      subtitle={`${t('purchaseCount', { count: store.count })} · ${formatDate(store.prices.at(-1).date)}`}
+      title={name}
+      subtitle={details}
       trailing={
         <View style={styles.price}>
           <Text weight="600" isNumeric>
-            {formatMoney(getLatestPrice(store))}
+            {price}
           </Text>
           {isCheapest && <Badge tone="green" label={t('item.cheapest')} />}
         </View>
