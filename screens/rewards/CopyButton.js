@@ -1,19 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
-import { useServices } from '../../contexts/ServicesContext.js';
-import { useToast } from '../../hooks/useToast.js';
+import { useCopyText } from '../../hooks/useCopyText.js';
 
 export function CopyButton({ text, ...buttonProps }) {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const { showMessage, showError } = useToast();
+  const copyText = useCopyText();
   return (
-    <Button
-      variant="secondary"
-      icon="copy-outline"
-      label={t('copy')}
-      onPress={() => clipboard.copyText(text).then(() => showMessage(t('copied')), showError)}
-      {...buttonProps}
-    />
+    <Button variant="secondary" icon="copy-outline" label={t('copy')} onPress={() => copyText(text)} {...buttonProps} />
   );
 }

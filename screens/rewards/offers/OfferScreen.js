@@ -13,6 +13,7 @@ import { RADII, SPACING } from '../../../constants/layout.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { getTaipeiDate } from '../../../domain/dates.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useMaxBrightness } from '../../../hooks/useMaxBrightness.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { getOffers } from '../../../store/rewards/api.js';
 import { redeemOffer } from '../../../store/rewards/thunks.js';
@@ -25,6 +26,7 @@ import { useOfferReason } from './useOfferReason.js';
 
 function OfferCode({ code }) {
   const { t } = useTranslation('rewards');
+  useMaxBrightness();
   return (
     <Card>
       <Text variant="section" color="secondary" align="center">
