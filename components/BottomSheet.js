@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII, SPACING } from '../constants/layout.js';
 import { TRANSITION_MS } from '../constants/timing.js';
 import { useTheme } from '../contexts/ThemeContext.js';
+import { useBackHandler } from '../hooks/useBackHandler.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -16,14 +16,7 @@ function SheetOverlay({ title, isForm, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackHandler(onClose);
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { CATEGORY_STYLES } from '../constants/categories.js';
 import { HEIGHTS, SPACING } from '../constants/layout.js';
+import { getVisibleNumber } from '../domain/prizes.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { selectSellerResolver } from '../store/sellers/selectors.js';
 import { IconTile } from './IconTile.js';
@@ -19,7 +20,7 @@ export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today }) {
   const { t } = useTranslation('invoice');
   const { formatMoney, formatInvoiceNumber } = useFormatters();
   const { storeName, category } = useSelector((state) => selectSellerResolver(state)(invoice), shallowEqual);
-  const number = formatInvoiceNumber(invoice.number);
+  const number = formatInvoiceNumber(getVisibleNumber(invoice));
   const itemNames = invoice.items
     .slice(0, MAX_LISTED_ITEM_COUNT)
     .map(({ name }) => name)

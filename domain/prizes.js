@@ -26,6 +26,11 @@ export function isMaskedNumber(invoiceNumber) {
   return invoiceNumber.endsWith('*');
 }
 
+/** The Ministry requires apps to hide the last 3 digits of a donated invoice, even when it sends them. */
+export function getVisibleNumber({ number, isDonated }) {
+  return isDonated ? `${number.slice(0, -3)}***` : number;
+}
+
 function findDrawnTier(invoiceNumber, { special, grand, first, extraSixth }) {
   if (invoiceNumber.endsWith(special)) return 'special';
   if (invoiceNumber.endsWith(grand)) return 'grand';
