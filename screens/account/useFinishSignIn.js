@@ -1,9 +1,11 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 import { goBack } from '../../components/navigation.js';
 import { useToast } from '../../hooks/useToast.js';
 import { countGuestInvoices } from '../../store/account/thunks.js';
+import { useRequestNotificationPermissionMutation } from '../../store/reminders/api.js';
+import { selectUser } from '../../store/session/slice.js';
 
 /**
  * Returns a function that leaves a sign-in screen, by way of the offer to move the guest's invoices.
@@ -11,11 +13,13 @@ import { countGuestInvoices } from '../../store/account/thunks.js';
  */
 export function useFinishSignIn() {
   const { t } = useTranslation('account');
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const navigation = useNavigation();
   const { showMessage } = useToast();
+  const [requestPermission] = useRequestNotificationPermissionMutation();
 
   return async function finishSignIn() {
+    if (selectUser(getState()).pushEnabled) requestPermission();
     const guestInvoiceCount = await dispatch(countGuestInvoices());
     // The user can leave the screen while the request is in progress.
     if (!navigation.isFocused()) return;
