@@ -1,0 +1,28 @@
+import { ApiError } from '../core/errors.js';
+
+const PAGE_SIZE = 30;
+
+export async function getPayment(db, userId, id) {
+  const payment = await db.queryRow('select * from bill_payments where user_id = $1 and id = $2', [userId, id]);
+  if (!payment) throw new ApiError(404, 'NOT_FOUND', 'no payment has this id');
+  return payment;
+}
+
+/** Returns a page of payments, newest first. `cursor` is the ID of the previous page's last payment. */
+export async function listPayments(db, userId, cursor) {
+  const { rows } = await db.query(
+    `select * from bill_payments
+     where user_id = $1 and ($2::uuid is null
+       or (created_at, id) < ((select created_at from bill_payments where user_id = $1 and id = $2), $2))
+     order by created_at desc, id desc limit $3`,
+    [userId, cursor, PAGE_SIZE + 1],
+  );
+  const payments = rows.slice(0, PAGE_SIZE);
+  return { payments, nextCursor: rows.length > PAGE_SIZE ? payments.at(-1).id : null };
+}
+
+export async function markInvoiceLinked(db, userId, id) {
+  const { status } = await getPayment(db, userId, id);
+  if (status !== 'paid') throw new ApiError(409, 'BILL_NOT_PAID', `the payment has status "${status}"`);
+  return db.queryRow('update bill_payments set invoice_linked = true where id = $1 returning *', [id]);
+}
