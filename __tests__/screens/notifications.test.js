@@ -44,6 +44,12 @@ describe('the notification list', () => {
     });
   });
 
+  test('offers a retry when the server cannot be reached', async () => {
+    await renderApp({ route: '/notifications', session });
+
+    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+  });
+
   test('marks all as read', async () => {
     await createNotification('drawUpdate');
     await createNotification('carrierImport');

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { DEMO_PASSWORD } from '../../dev/demo/credentials.js';
 import { createFakeSecureStore } from '../../dev/fakes/secureStore.js';
 import { createFakeStorage } from '../../dev/fakes/storage.js';
@@ -7,7 +8,14 @@ import { createAppStore } from '../../store/createAppStore.js';
 import { readMonthInvoices, saveInvoice } from '../../store/invoices/thunks.js';
 import { signIn } from '../../store/session/credentials.js';
 import { selectIsSessionExpired, selectToken, selectUser, sessionEnded } from '../../store/session/slice.js';
-import { deleteAccount, refreshUser, restoreSession, signOut, startSession } from '../../store/session/thunks.js';
+import {
+  deleteAccount,
+  refreshUser,
+  restoreSession,
+  signOut,
+  startSession,
+  updateUser,
+} from '../../store/session/thunks.js';
 import { syncNow } from '../../store/sync/thunks.js';
 import { startTestServer } from '../support/testServer.js';
 import { buildDraft } from '../support/testStore.js';
@@ -119,4 +127,16 @@ test('refreshUser ignores a response that arrives after the session has ended', 
   await refresh;
 
   expect(selectUser(store.getState())).toBeNull();
+});
+
+test('refreshUser does not undo a change that was saved during its request', async () => {
+  const turnPushOff = once(() => store.dispatch(updateUser({ pushEnabled: false })));
+  services.api.interceptors.response.use(async (response) => {
+    if (response.config.method === 'get') await turnPushOff();
+    return response;
+  });
+
+  await store.dispatch(refreshUser());
+
+  expect(selectUser(store.getState()).pushEnabled).toBe(false);
 });

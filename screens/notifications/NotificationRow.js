@@ -24,6 +24,7 @@ export function NotificationRow({ notification, onOpen }) {
       subtitle={subtitle}
       aria-label={notification.read ? undefined : t('unreadLabel', { title, subtitle })}
       trailing={!notification.read && <UnreadDot />}
+      hasChevron={false}
       onPress={() => onOpen(url)}
     />
   );

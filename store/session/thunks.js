@@ -97,8 +97,11 @@ function storeUser(user) {
 export function refreshUser() {
   return async (dispatch, getState) => {
     if (!selectToken(getState())) return;
+    const previousUser = selectUser(getState());
     const { data: user } = await dispatch(sendRequest({ url: '/me' }));
-    if (user) await dispatch(storeUser(user));
+    // A change that was stored during the request can be newer than this response.
+    if (selectUser(getState()) !== previousUser) await dispatch(refreshUser());
+    else if (user) await dispatch(storeUser(user));
   };
 }
 
