@@ -1,0 +1,211 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { FAKE_VERIFY_CODE } from '../../dev/demo/verifyCode.js';
+import { NFC_TIMEOUT_MS } from '../../screens/carriers/useNfcTag.js';
+import { getVerifyCodeKey } from '../../services/secureKeys.js';
+import { EASY_CARD, PHONE_ACCOUNT, registerCarrierSession } from '../support/carrierFixtures.js';
+import { fillField, pressButton } from '../support/interactions.js';
+import { renderApp } from '../support/renderApp.js';
+import { setUpServer } from '../support/setUpServer.js';
+
+const CARD_NUMBER = '9876543210';
+
+const server = setUpServer();
+
+/** @param deviceVerifyCode The secure store's copy of the verification code, or null for none. */
+async function renderCarriers({ carriers = [], deviceVerifyCode = FAKE_VERIFY_CODE } = {}) {
+  const session = await registerCarrierSession(server, { carriers });
+  const app = await renderApp({ route: '/carriers', server, session });
+  if (deviceVerifyCode) await app.secureStore.setItem(getVerifyCodeKey(session.user.id), deviceVerifyCode);
+  await screen.findByRole('button', { name: 'Refresh', disabled: false });
+  return app;
+}
+
+async function chooseMethod(name) {
+  await pressButton('Link carrier');
+  await pressButton(name);
+}
+
+async function submitCardForm(method = /^Transit card/, cardNumber = CARD_NUMBER) {
+  await chooseMethod(method);
+  await fillField('Card number', cardNumber);
+  await fillField('Name', 'Commute');
+  await pressButton('Continue');
+}
+
+function waitForMinistryPage(webPage) {
+  return waitFor(() => expect(webPage.getOpenPage()).not.toBeNull());
+}
+
+async function completeMinistryPage(webPage) {
+  await waitForMinistryPage(webPage);
+  await webPage.submitPage({ carrierType: '1K0001', carrierNumber: CARD_NUMBER, carrierName: '悠遊卡' });
+  await pressButton('Done');
+}
+
+afterEach(() => jest.useRealTimers());
+
+test('asks for the mobile barcode first', async () => {
+  await renderApp({ route: '/carriers', server, session: await server.registerMember() });
+
+  expect(await screen.findByRole('button', { name: 'Add mobile barcode' })).toBeOnTheScreen();
+});
+
+test('lists a carrier with its type and status', async () => {
+  await renderCarriers({ carriers: [EASY_CARD] });
+
+  expect(await screen.findByRole('button', { name: 'EasyCard' })).toHaveTextContent(/Transit card ···· 8138.*Linked/);
+});
+
+test('offline, keeps the list and disables linking', async () => {
+  const { network, restart } = await renderCarriers({ carriers: [EASY_CARD] });
+  await screen.findByText('EasyCard');
+
+  await network.setIsOnline(false);
+  await restart();
+
+  expect(await screen.findByText('EasyCard')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline. Reconnect to link a carrier.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Link carrier' })).toBeDisabled();
+});
+
+test('moves a carrier with an accessibility action', async () => {
+  await renderCarriers({ carriers: [EASY_CARD, PHONE_ACCOUNT] });
+  const row = await screen.findByRole('button', { name: /^Phone/ });
+
+  await fireEventAsync(row, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+
+  await waitFor(() => expect(screen.getAllByText(/^(EasyCard|Phone)$/)[0]).toHaveTextContent('Phone'));
+});
+
+test('renames a carrier', async () => {
+  await renderCarriers({ carriers: [EASY_CARD] });
+
+  await pressButton(/^EasyCard/);
+  await pressButton('Rename');
+  await fillField('Name', 'Commute');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /^Commute/ })).toBeOnTheScreen();
+});
+
+describe('deleting a carrier', () => {
+  beforeEach(async () => {
+    await renderCarriers({ carriers: [EASY_CARD] });
+    await pressButton(/^EasyCard/);
+    await pressButton(/^Delete/);
+    await screen.findByText('No carriers linked yet');
+  });
+
+  test('says that the link at the Ministry remains', () => {
+    expect(screen.getByText(/still linked at the Ministry/)).toBeOnTheScreen();
+  });
+
+  test('can be undone', async () => {
+    await pressButton('Undo');
+
+    expect(await screen.findByText('EasyCard')).toBeOnTheScreen();
+  });
+});
+
+test("links a card through the Ministry's page", async () => {
+  const { webPage } = await renderCarriers();
+
+  await submitCardForm();
+  await completeMinistryPage(webPage);
+
+  expect(await screen.findByRole('button', { name: 'Linked' })).toHaveTextContent(/Commute.*3210/);
+});
+
+test('explains a link that was not completed, and links it on a retry', async () => {
+  const { webPage } = await renderCarriers();
+  await submitCardForm();
+  await pressButton('Done');
+  await screen.findByText(/doesn’t list this carrier/);
+  await pressButton('Back');
+
+  await pressButton(/Tap to retry/);
+  await pressButton('Try again');
+  await completeMinistryPage(webPage);
+
+  expect(await screen.findByRole('button', { name: 'Linked' })).toHaveTextContent(/Commute/);
+});
+
+test.each([null, 'Outdated#1'])('asks for the verification code when the device has %s', async (deviceVerifyCode) => {
+  const { webPage } = await renderCarriers({ deviceVerifyCode });
+  await submitCardForm();
+
+  await fillField('Verification code', FAKE_VERIFY_CODE);
+  await pressButton('Verify');
+  await waitForMinistryPage(webPage);
+
+  expect(webPage.getOpenPage().fields.verifyCode).toBe(FAKE_VERIFY_CODE);
+});
+
+test("offers a retry when the Ministry's page does not load", async () => {
+  const { webPage } = await renderCarriers();
+  await submitCardForm();
+  await waitForMinistryPage(webPage);
+
+  act(() => webPage.failPage());
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('a credit card number can be copied, but is not sent to the server', async () => {
+  const { api, clipboard } = await renderCarriers();
+  const request = jest.spyOn(api, 'request');
+
+  await submitCardForm(/^Credit card/, '4111 1111 1111 1111');
+  await pressButton('Copy Card number');
+
+  expect(clipboard.copiedTexts).toEqual(['4111111111111111']);
+  expect(JSON.stringify(request.mock.calls)).not.toContain('4111');
+});
+
+test("fills the form from a bill's barcodes", async () => {
+  const { camera } = await renderCarriers();
+  await chooseMethod(/^Utility bill/);
+  await screen.findByTestId('camera-preview');
+
+  act(() => ['A7K3Q9', 'EE0001', '11512BB20481024'].forEach((text) => camera.emitBarcode(text, 'code39')));
+
+  expect(await screen.findByLabelText('Carrier type')).toHaveDisplayValue('EE0001');
+  expect(screen.getByLabelText('Carrier number')).toHaveDisplayValue('11512BB20481024A7K3Q9');
+});
+
+test('fills the form from an NFC tap and stops reading', async () => {
+  const { nfc } = await renderCarriers();
+  await chooseMethod(/^Tap a card/);
+  await waitFor(() => expect(nfc.getIsReading()).toBe(true));
+
+  act(() => nfc.emitTag('2A83155E'));
+
+  expect(await screen.findByLabelText('Card number')).toHaveDisplayValue('1578468138');
+  expect(nfc.getIsReading()).toBe(false);
+});
+
+test.each([
+  ['off', 'NFC is off'],
+  ['unsupported', 'This phone has no NFC'],
+])('explains the NFC status %s', async (status, expectedTitle) => {
+  const { nfc } = await renderCarriers();
+  nfc.setStatus(status);
+
+  await chooseMethod(/^Tap a card/);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('stops waiting for an NFC card after the timeout', async () => {
+  const { appState, nfc } = await renderCarriers();
+  await chooseMethod(/^Tap a card/);
+  await screen.findByText('Hold your card to the phone');
+  jest.useFakeTimers();
+  // Returning to the foreground restarts the timeout, now on the fake clock.
+  await act(async () => appState.setIsActive(true));
+
+  act(() => jest.advanceTimersByTime(NFC_TIMEOUT_MS));
+
+  expect(screen.getByText('No card found')).toBeOnTheScreen();
+  expect(nfc.getIsReading()).toBe(false);
+});
