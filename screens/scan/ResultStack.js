@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { ResultChip } from './ResultChip.js';
 
-// In a shorter window, a third chip would cover the frame.
+// In a shorter window, a third row would cover the frame.
 const TALL_WINDOW_HEIGHT = 760;
 
 /** The most recent results, the latest at the bottom. Failed saves stay visible until they succeed. */
@@ -12,7 +12,9 @@ export function ResultStack({ scanResults: { results, failedDrafts, retryFailedD
   const { t } = useTranslation('scan');
   const { formatInvoiceNumber } = useFormatters();
   const { height } = useWindowDimensions();
-  const visibleResults = results.slice(0, height >= TALL_WINDOW_HEIGHT ? 3 : 2);
+  const rowCount = height >= TALL_WINDOW_HEIGHT ? 3 : 2;
+  const hasFailures = failedDrafts.length > 0;
+  const visibleResults = results.slice(0, hasFailures ? rowCount - 1 : rowCount);
   return (
     <>
       {visibleResults.length > 0 && (
@@ -22,7 +24,7 @@ export function ResultStack({ scanResults: { results, failedDrafts, retryFailedD
           ))}
         </View>
       )}
-      {failedDrafts.length > 0 && (
+      {hasFailures && (
         <Banner
           tone="red"
           icon="alert-circle-outline"

@@ -72,8 +72,8 @@ function Scanner() {
               onReady={handlePreviewReady}
             />
           )}
-          <View style={[styles.statusBarScrim, { height: insets.top }]} />
-          <ScanFrame style={[styles.frame, mode === 'text' && styles.textFrame]} />
+          <View style={styles.statusBarScrim} />
+          {isIdle && <ScanFrame style={[styles.frame, mode === 'text' && styles.textFrame]} />}
           <ScanToolbar {...sharedProps} results={scanResults.results} />
           {hint && <ScanHint name={hint} onAction={hintActions[hint]} />}
           <View style={styles.spacer} />
@@ -97,13 +97,14 @@ export function ScanScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: SPACING.md, padding: GUTTER, backgroundColor: FIXED_COLORS.black },
+  // Keeps the light status bar legible over white paper.
   statusBarScrim: {
     position: 'absolute',
-    top: 0,
+    top: -1,
     left: 0,
     right: 0,
-    opacity: 0.25,
-    backgroundColor: FIXED_COLORS.black,
+    height: 1,
+    boxShadow: '0 0 40px 48px rgba(0, 0, 0, 0.45)',
   },
   spacer: { flex: 1, pointerEvents: 'none' },
   frame: { top: '43%', bottom: '35%', left: '11%', right: '11%' },

@@ -3,9 +3,10 @@ import { Asset } from 'expo-asset';
 
 const TYPES_BY_FORMAT = { QRCode: 'qr', Code39: 'code39', Code128: 'code128', EAN13: 'ean13' };
 
-const loadReader = once(async () => {
-  const { prepareZXingModule, readBarcodes } = await import('zxing-wasm/reader');
-  const { default: wasmAsset } = await import('zxing-wasm/reader/zxing_reader.wasm');
+// Loaded on first use, because jest cannot load the binary.
+const loadReader = once(() => {
+  const { prepareZXingModule, readBarcodes } = require('zxing-wasm/reader');
+  const wasmAsset = require('zxing-wasm/reader/zxing_reader.wasm');
   // Without `locateFile`, the library downloads the binary from a CDN.
   prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(wasmAsset).uri } });
   return readBarcodes;
@@ -13,7 +14,8 @@ const loadReader = once(async () => {
 
 /** Decodes the codes in the image at `uri` to `{ text, type }`. Requires WebAssembly, so it runs in a browser. */
 export async function decodePhoto(uri) {
-  const [readBarcodes, response] = await Promise.all([loadReader(), fetch(uri)]);
+  const readBarcodes = loadReader();
+  const response = await fetch(uri);
   const results = await readBarcodes(await response.blob(), {
     formats: Object.keys(TYPES_BY_FORMAT),
     textMode: 'Plain',
