@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { GUTTER, HEIGHTS, RADII, SPACING } from '../constants/layout.js';
@@ -74,14 +74,19 @@ function PageOverlay({ name, extraFields, details = [], onClose }) {
     <KeyboardAvoidingView role="dialog" aria-modal behavior="padding" style={StyleSheet.absoluteFill}>
       <Screen title={t('ministry.title')} isScrollable={false} actions={doneButton} onBack={onClose}>
         <View style={[styles.instructions, { borderColor: colors.border }]}>
-          <Text variant="footnote" color="secondary">
+          <Text variant="footnote" color="secondary" style={styles.message}>
             {t('ministry.instructions')}
           </Text>
-          <View style={styles.chips}>
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="always"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.chips}
+          >
             {details.map((detail) => (
               <CopyChip key={detail.label} {...detail} />
             ))}
-          </View>
+          </ScrollView>
         </View>
         <PageContent name={name} extraFields={extraFields} />
       </Screen>
@@ -106,15 +111,16 @@ export function MinistryPage({ isVisible, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  instructions: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.md, borderBottomWidth: 1 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  instructions: { gap: SPACING.sm, paddingBottom: SPACING.md, borderBottomWidth: 1 },
+  message: { paddingHorizontal: GUTTER },
+  chips: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: GUTTER },
   chip: {
     flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    maxWidth: '100%',
+    maxWidth: 200,
     minHeight: HEIGHTS.input,
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.input,

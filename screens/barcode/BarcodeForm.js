@@ -6,7 +6,6 @@ import { FormField } from '../../components/FormField.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { barcodeSetupSchema } from '../../domain/carrier/mobileBarcode.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useToast } from '../../hooks/useToast.js';
 import { saveMobileBarcode } from '../../store/carrier/thunks.js';
 import { selectIsOnline } from '../../store/network.js';
 import { useIsPlatformAvailable } from './useIsPlatformAvailable.js';
@@ -18,7 +17,6 @@ const LATIN_KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'vi
 export function BarcodeForm({ initialCode = '', onSaved }) {
   const { t } = useTranslation('barcode');
   const dispatch = useDispatch();
-  const { showMessage } = useToast();
   const isOnline = useSelector(selectIsOnline);
   const isPlatformAvailable = useIsPlatformAvailable();
   const { control, submit, isSubmitting } = useSchemaForm({
@@ -27,7 +25,6 @@ export function BarcodeForm({ initialCode = '', onSaved }) {
     fieldsByErrorCode: { MOBILE_BARCODE_NOT_FOUND: 'code', VERIFY_CODE_WRONG: 'verifyCode' },
     async onSubmit(values) {
       await dispatch(saveMobileBarcode(values));
-      showMessage(t('setup.saved'));
       onSaved?.();
     },
   });

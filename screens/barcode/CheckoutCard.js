@@ -29,7 +29,7 @@ export function CheckoutCard({ code, title, icon, backgroundColor, color, childr
         </Row>
         <Row gap={SPACING.xs}>
           <Icon name="sunny" size={15} color={color} />
-          <Text variant="footnote" color={color} maxFontSizeMultiplier={1.2}>
+          <Text variant="footnote" color={color} aria-label={t('maxBrightnessLabel')} maxFontSizeMultiplier={1.2}>
             {t('maxBrightness')}
           </Text>
         </Row>
@@ -43,7 +43,7 @@ export function CheckoutCard({ code, title, icon, backgroundColor, color, childr
           <Icon name="copy-outline" size={18} color={LIGHT_COLORS.secondary} />
         </Touchable>
       </View>
-      <Row justify="space-between" style={styles.row}>
+      <Row gap={0} justify="space-between" style={[styles.row, styles.footer]}>
         {children}
       </Row>
     </View>
@@ -53,6 +53,7 @@ export function CheckoutCard({ code, title, icon, backgroundColor, color, childr
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, borderRadius: RADII.card },
   row: { minHeight: HEIGHTS.touchTarget, padding: SPACING.sm },
+  footer: { flexWrap: 'wrap', alignContent: 'center', columnGap: SPACING.md },
   shrink: { flexShrink: 1 },
   panel: {
     paddingHorizontal: SPACING.xs,

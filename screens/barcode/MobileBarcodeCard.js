@@ -1,6 +1,5 @@
 import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Text } from '../../components/Text.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { getPeriodId, getPeriodMonthKeys } from '../../domain/periods.js';
@@ -41,10 +40,10 @@ export function MobileBarcodeCard({ mobileBarcode }) {
         backgroundColor={colors.accent}
         color="onAccent"
       >
-        <Text variant="footnote" color="onAccent" style={styles.caption}>
+        <Text variant="footnote" color="onAccent">
           {status === 'ready' && t('periodCount', { count: invoiceCount })}
         </Text>
-        <Text variant="footnote" color="onAccent" align="right" style={styles.caption}>
+        <Text variant="footnote" color="onAccent">
           {importCaption}
         </Text>
       </CheckoutCard>
@@ -52,7 +51,3 @@ export function MobileBarcodeCard({ mobileBarcode }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: { flexShrink: 1 },
-});

@@ -1,30 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormField } from '../../components/FormField.js';
-import { IconButton } from '../../components/IconButton.js';
+import { PasswordField } from '../account/CredentialFields.js';
 
 export function VerifyCodeField(props) {
   const { t } = useTranslation('barcode');
-  const [isRevealed, setIsRevealed] = useState(false);
-  return (
-    <FormField
-      name="verifyCode"
-      hint={t('verifyCode.hint')}
-      secureTextEntry={!isRevealed}
-      autoCapitalize="none"
-      autoCorrect={false}
-      // A password manager would offer the member's Piaoji password, which must not be sent to the Ministry.
-      autoComplete="off"
-      returnKeyType="done"
-      trailing={
-        <IconButton
-          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          color="secondary"
-          label={t(isRevealed ? 'verifyCode.hide' : 'verifyCode.show')}
-          onPress={() => setIsRevealed(!isRevealed)}
-        />
-      }
-      {...props}
-    />
-  );
+  // A password manager would offer the member's Piaoji password, which must not be sent to the Ministry.
+  return <PasswordField name="verifyCode" hint={t('verifyCode.hint')} autoComplete="off" {...props} />;
 }

@@ -105,7 +105,7 @@ export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
         control={control}
         name="externalId"
         label={t(`fields.${kind}.label`)}
-        hint={t(`fields.${kind}.hint`)}
+        hint={initialValues.externalId ? undefined : t(`fields.${kind}.hint`)}
         {...ID_INPUT_PROPS[kind]}
       />
       <FormField

@@ -17,6 +17,6 @@ export function formatCarrierId({ kind, externalId }, { formatMonth }) {
   if (kind === 'utility' && UTILITY_NUMBER_PATTERN.test(externalId)) {
     return `· ${formatMonth(`${Number(externalId.slice(0, 3)) + ROC_YEAR_OFFSET}-${externalId.slice(3, 5)}`)}`;
   }
-  if (/^\d{4,}$/.test(externalId)) return `···· ${externalId.slice(-4)}`;
+  if (/^\d{4,}$/.test(externalId)) return `····\u00a0${externalId.slice(-4)}`;
   return kind === 'creditCard' ? null : `· ${externalId}`;
 }
