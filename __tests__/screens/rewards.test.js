@@ -31,6 +31,16 @@ describe('tasks', () => {
     expect(await findBalance(30)).toBeOnTheScreen();
   });
 
+  test('leads from an open task to the tab that advances it', async () => {
+    await renderRewards(server, { route: '/rewards' });
+
+    await pressButton('All tasks');
+    await pressButton(/^Reach 100 invoices/);
+    await pressButton('Scan invoices');
+
+    expect(await screen.findByRole('tab', { name: 'Scan', selected: true })).toBeOnTheScreen();
+  });
+
   test('lets the member hide their title', async () => {
     await renderApp({ route: '/titles', server, session: await server.createDemoMember() });
 

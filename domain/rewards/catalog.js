@@ -6,7 +6,7 @@ export const TASK_KINDS = ['invoice', 'referral', 'offer', 'community'];
 export const RECURRENCES = ['once', 'weekly', 'monthly'];
 export const ITEM_KINDS = ['theme', 'exportService', 'goods', 'petFood', 'petToy'];
 // The app holds the colours of each theme and the drawing of each artwork.
-export const SHOP_THEME_IDS = ['oolong', 'sakura', 'lagoon', 'milkTea', 'nightMarket'];
+export const SHOP_THEME_IDS = ['oolong', 'sakura', 'lagoon', 'milkTea', 'nightMarket', 'ink'];
 export const ARTWORKS = [
   'millet',
   'pineappleCake',

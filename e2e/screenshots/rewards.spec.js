@@ -76,7 +76,7 @@ test('Shop and orders', async ({ app, page, server }) => {
   await app.capture('rewards/shop');
   await scrollToText(page, 'Lucky mug');
   await app.capture('rewards/shop-goods');
-  await scrollToText(page, 'Sky lantern');
+  await scrollToText(page, 'Toys for Jiji');
   await app.capture('rewards/shop-pet-items');
 
   await app.pressButton(/^Jiji tote bag/);

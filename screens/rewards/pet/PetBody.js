@@ -11,7 +11,7 @@ const SPOT_COLORS = { blue: '#CFE0FF', yellow: '#FFE29A', pink: '#FFD6DF' };
 
 function Egg({ form, expression }) {
   return (
-    <G transform={`translate(100 162) scale(${EGG_SCALES[form]}) translate(-100 -162)`}>
+    <G transform={`translate(100 146) scale(${EGG_SCALES[form]}) translate(-100 -146)`}>
       <Path d="M100 26C69 26 46 78 46 116c0 32 23 54 54 54s54-22 54-54c0-38-23-90-54-90z" {...SHELL} />
       <Path d="M140 66c16 50-2 92-62 98 40 14 74-10 74-48 0-16-4-34-12-50z" fill={PET_COLORS.shellShade} />
       {form !== 'plain' && (

@@ -1,20 +1,18 @@
 import { chunk, range } from 'es-toolkit';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useLayoutWidth } from '../../../hooks/useLayoutWidth.js';
 import { ItemTile } from './ItemTile.js';
 
 const GAP = 10;
-const MIN_COLUMN_WIDTHS = { theme: 140, goods: 140, petFood: 108, petToy: 108, exportService: Infinity };
+const COLUMN_COUNTS = { theme: 2, exportService: 1, goods: 2, petFood: 3, petToy: 3 };
+const LARGE_FONT_SCALE = 1.3;
 
-/** Lays out shop items of one kind in as many columns as the width and the text size allow. */
+/** Lays out shop items of one kind in columns, one fewer when the text is large. */
 export function ItemGrid({ items, onSelect }) {
-  const [width, onLayout] = useLayoutWidth();
   const { fontScale } = useWindowDimensions();
-  const minColumnWidth = MIN_COLUMN_WIDTHS[items[0].kind] * Math.max(fontScale, 1);
-  const columnCount = Math.max(Math.floor(width / minColumnWidth), 1);
+  const columnCount = Math.max(COLUMN_COUNTS[items[0].kind] - (fontScale >= LARGE_FONT_SCALE ? 1 : 0), 1);
 
   return (
-    <View onLayout={onLayout} style={styles.grid}>
+    <View style={styles.grid}>
       {chunk(items, columnCount).map((rowItems) => (
         <View key={rowItems[0].id} style={styles.row}>
           {range(columnCount).map((index) => (

@@ -6,7 +6,7 @@ import { Card } from '../../../components/Card.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { RADII, SPACING } from '../../../constants/layout.js';
-import { getUnavailableCode } from '../../../domain/rewards/shop.js';
+import { getUnavailableCode, isPetItem } from '../../../domain/rewards/shop.js';
 import { selectUser } from '../../../store/session/slice.js';
 import { CoinAmount } from '../coins/CoinAmount.js';
 import { useLocalizer } from '../useLocalizer.js';
@@ -38,7 +38,9 @@ export function ItemTile({ item, onPress }) {
     <Card onPress={onPress} style={[styles.tile, isWide && styles.wideTile]}>
       <ItemPreview item={item} artworkSize={item.kind === 'goods' ? 76 : 52} />
       <View style={[styles.labels, isWide && styles.wideLabels]}>
-        <Text weight="600">{localize(item.name)}</Text>
+        <Text variant={isPetItem(item) ? 'section' : 'body'} weight="600">
+          {localize(item.name)}
+        </Text>
         {isWide && (
           <Text variant="caption" color="secondary">
             {localize(item.description)}

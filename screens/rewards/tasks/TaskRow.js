@@ -23,29 +23,39 @@ const KIND_STYLES = {
   community: { icon: 'leaf-outline', tone: 'purple' },
 };
 
-function TaskStatus({ task: { kind, state, progress, target } }) {
+function TaskLabels({ task: { kind, title, state, progress, target } }) {
   const { t } = useTranslation('rewards');
   const { formatNumber } = useFormatters();
+  const localize = useLocalizer();
+  if (state !== 'open') {
+    return (
+      <View style={styles.labels}>
+        <Text color={state === 'claimed' ? 'secondary' : 'text'}>{localize(title)}</Text>
+        <Text variant="caption" color="secondary">
+          {t(`tasks.states.${state}`)}
+        </Text>
+      </View>
+    );
+  }
+
   const progressText =
     kind === 'community'
       ? `${Math.floor((100 * progress) / target)}%`
       : `${formatNumber(progress)}/${formatNumber(target)}`;
   return (
-    <Row gap={SPACING.sm}>
-      {state === 'open' && (
-        <View style={styles.fill}>
-          <ProgressBar progress={progress / target} label={t('tasks.progress')} />
-        </View>
-      )}
-      <Text variant="caption" color="secondary" isNumeric>
-        {state === 'open' ? progressText : t(`tasks.states.${state}`)}
-      </Text>
-    </Row>
+    <View style={styles.labels}>
+      <View style={styles.heading}>
+        <Text>{localize(title)}</Text>
+        <Text variant="footnote" color="secondary">
+          {progressText}
+        </Text>
+      </View>
+      <ProgressBar progress={progress / target} label={t('tasks.progress')} />
+    </View>
   );
 }
 
 export function TaskRow({ task, titles }) {
-  const localize = useLocalizer();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { id, kind, category, state, rewardCoins } = task;
 
@@ -53,10 +63,7 @@ export function TaskRow({ task, titles }) {
     <Row gap={0}>
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
         <IconTile {...(CATEGORY_STYLES[category] ?? KIND_STYLES[kind])} />
-        <View style={styles.labels}>
-          <Text color={state === 'claimed' ? 'secondary' : 'text'}>{localize(task.title)}</Text>
-          <TaskStatus task={task} />
-        </View>
+        <TaskLabels task={task} />
         {state === 'open' && (
           <View style={styles.reward}>
             <CoinAmount amount={rewardCoins} />
@@ -71,7 +78,6 @@ export function TaskRow({ task, titles }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   summary: {
     flex: 1,
     flexDirection: 'row',
@@ -82,6 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, marginBottom: 2 },
   reward: { alignItems: 'flex-end', minWidth: 52 },
   claimButton: { marginLeft: -SPACING.sm, marginRight: SPACING.md },
 });
