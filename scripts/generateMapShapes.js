@@ -10,7 +10,7 @@ const OUTPUT_FILE = new URL('../assets/mapShapes.generated.json', import.meta.ur
 
 // Sizes are in map units. A map's longer side has MAP_SIZE of them, so a unit is about half a point on a phone.
 const MAP_SIZE = 760;
-const MARGIN = 12;
+const MARGIN = 16;
 const MIN_TRIANGLE_AREA = 2;
 const MIN_RING_POINT_COUNT = 8;
 
@@ -25,9 +25,9 @@ function listPolygons({ geometry }) {
   return geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
 }
 
-function findLabelPoint(town) {
+function findLargestPolygon(town) {
   const polygons = listPolygons(town).map((coordinates) => ({ type: 'Polygon', coordinates }));
-  return planarPath.centroid(maxBy(polygons, (polygon) => planarPath.area(polygon)));
+  return maxBy(polygons, (polygon) => planarPath.area(polygon));
 }
 
 /** Formats integer points as a subpath of relative line commands. */
@@ -44,11 +44,11 @@ function createProjection(features) {
   const scale = MAP_SIZE / Math.max(right - left, bottom - top);
   const projectPoint = ([x, y]) => [Math.round((x - left) * scale) + MARGIN, Math.round((y - top) * scale) + MARGIN];
   const [width, height] = projectPoint([right, bottom]).map((size) => size + MARGIN);
-  return { width, height, projectPoint, topology: simplify(weightedAtlas, MIN_TRIANGLE_AREA / scale ** 2) };
+  return { width, height, scale, projectPoint, topology: simplify(weightedAtlas, MIN_TRIANGLE_AREA / scale ** 2) };
 }
 
 function buildMap(mapTowns, mapInsets) {
-  const { width, height, projectPoint, topology } = createProjection([...mapTowns, ...mapInsets]);
+  const { width, height, scale, projectPoint, topology } = createProjection([...mapTowns, ...mapInsets]);
   const formatLines = (lines) => lines.map((line) => formatLine(line.map(projectPoint))).join('');
   const geometries = mapTowns.map((town) => topology.objects.towns.geometries[towns.indexOf(town)]);
 
@@ -58,9 +58,12 @@ function buildMap(mapTowns, mapInsets) {
     const rings = listPolygons(feature(topology, geometries[townIndex]))
       .flat()
       .map((ring, ringIndex) => (ring.length < MIN_RING_POINT_COUNT ? detailedRings[ringIndex] : ring));
-    const [x, y] = projectPoint(findLabelPoint(town));
+    // The centre and radius of a circle that approximates the district.
+    const polygon = findLargestPolygon(town);
+    const [x, y] = projectPoint(planarPath.centroid(polygon));
+    const radius = Math.round(Math.sqrt(planarPath.area(polygon) / Math.PI) * scale);
     const isIsland = neighborsByTownIndex[towns.indexOf(town)].length === 0;
-    return { code: town.properties.TOWNCODE, x, y, isIsland, path: formatLines(rings) };
+    return { code: town.properties.TOWNCODE, x, y, radius, isIsland, path: formatLines(rings) };
   });
 
   const countyBorders = mesh(

@@ -34,7 +34,7 @@ describe('Analysis', () => {
   test("shows a year's total", async () => {
     await openScreen('/analysis');
 
-    await pressButton('Year');
+    await pressButton('Full year');
 
     expect(await screen.findByText('NT$900')).toBeOnTheScreen();
   });

@@ -69,6 +69,12 @@ test("the invoice totals add up to the Passbook's total", async () => {
   expect(sumBy(rows, (row) => row['Invoice total'] ?? 0)).toBe(185);
 });
 
+test("a donated invoice's last 3 digits stay hidden", async () => {
+  const rows = await exportRows([{ number: 'AB12345678', isDonated: true }]);
+
+  expect(rows).toMatchObject([{ 'Invoice number': 'AB12345***', Status: 'Donated' }]);
+});
+
 test('a foreign amount is marked with its currency', async () => {
   expect(await exportRows([{ amount: 10.98, currency: 'USD' }])).toMatchObject([{ Amount: 10.98, Currency: 'USD' }]);
 });

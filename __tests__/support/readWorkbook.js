@@ -1,4 +1,5 @@
-import ExcelJS from 'exceljs';
+// The bundled build, because the React Native presets resolve a dependency of the default one to untranspiled ESM.
+import ExcelJS from 'exceljs/dist/exceljs.bare.js';
 
 /** Reads the first sheet of an .xlsx file with exceljs, as one object a row, keyed by the header. */
 export async function readWorkbookRows(bytes) {

@@ -1,4 +1,5 @@
 import { isEligibleWin } from '../claims.js';
+import { getVisibleNumber } from '../prizes.js';
 
 function getStatus({ isVoid, isDonated, prizeStatus }) {
   if (isVoid) return 'void';
@@ -16,7 +17,7 @@ export function buildExportRows(invoice, seller) {
   return items.map((item, index) => ({
     date: invoice.date && new Date(`${invoice.date}T00:00:00Z`),
     periodId: invoice.periodId,
-    number: invoice.number,
+    number: getVisibleNumber(invoice),
     storeName: seller.storeName,
     sellerId: invoice.sellerId,
     category: seller.category,

@@ -12,7 +12,7 @@ test('an invoice with only a seller ID reaches the analysis and the map', async 
   await app.pressButton('Footprint Map');
   await app.pressButton('Taipei City');
   await page.getByTestId(`district-${districtCode}`).click();
-  await app.pressButton(/Taipei City · 1 invoice NT\$245/);
+  await app.pressButton(/Taipei · 1 invoice NT\$245/);
 
   await expect(page.getByRole('button', { name })).toBeVisible();
 });

@@ -23,7 +23,7 @@ test('Analysis of a year of invoices', async ({ app, page, server }) => {
   await app.capture('analysis/month');
   await scrollToHeading(page, /^You spend most/);
   await app.capture('analysis/stores');
-  await app.pressButton('Year');
+  await app.pressButton('Full year');
   await app.waitForText('Top stores');
   await app.capture('analysis/year');
   await app.pressButton(/^Supermarket/);

@@ -8,7 +8,7 @@ import { DIMENSIONS, filterInvoices } from '../../domain/analysis/spending.js';
 import { useMonthInvoices } from '../../hooks/useMonthInvoices.js';
 import { selectSellerResolver } from '../../store/sellers/selectors.js';
 import { AnalysisGate } from './AnalysisGate.js';
-import { useRangeParam } from './navigation.js';
+import { useKeyParam, useRangeParam } from './navigation.js';
 import { useRangeFormatter } from './useRangeFormatter.js';
 import { useStoreDescriber } from './useStoreDescriber.js';
 
@@ -18,13 +18,14 @@ export function AnalysisInvoicesScreen() {
   const formatRange = useRangeFormatter();
   const describeStore = useStoreDescriber();
   const resolveSeller = useSelector(selectSellerResolver);
-  const { dimension, groupKey = '' } = useLocalSearchParams();
+  const { dimension } = useLocalSearchParams();
+  const groupKey = useKeyParam();
   const range = useRangeParam();
   const { invoices: rangeInvoices, status, retry } = useMonthInvoices(listRangeMonths(range));
 
   const invoices = useMemo(() => {
     if (!DIMENSIONS.includes(dimension)) return rangeInvoices;
-    const keys = dimension === 'category' ? String(groupKey).split(',') : [groupKey];
+    const keys = dimension === 'category' ? groupKey.split(',') : [groupKey];
     return filterInvoices(rangeInvoices, { dimension, keys }, resolveSeller);
   }, [rangeInvoices, dimension, groupKey, resolveSeller]);
 

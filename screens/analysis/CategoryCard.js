@@ -1,5 +1,6 @@
+import { clamp } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { ColorSwatch } from '../../components/ColorSwatch.js';
 import { Text } from '../../components/Text.js';
@@ -14,7 +15,10 @@ import { DonutChart } from './DonutChart.js';
 import { openInvoices } from './navigation.js';
 
 const SPARE_TONES = ['teal', 'pink', 'purple', 'blue', 'green'];
+const MIN_DONUT_SIZE = 120;
 const MAX_DONUT_SIZE = 160;
+// A legend that would be narrower moves below the chart.
+const MIN_LEGEND_WIDTH = 150;
 
 /** Gives each slice its category's tone, or a spare one when a larger slice has taken that. */
 function assignTones(slices) {
@@ -23,6 +27,11 @@ function assignTones(slices) {
     if (tones.indexOf(tone) < index) tones[index] = SPARE_TONES.find((spareTone) => !tones.includes(spareTone));
   }
   return tones;
+}
+
+function formatPercent(percent, sliceCount) {
+  if (percent === 0) return '<1%';
+  return percent === 100 && sliceCount > 1 ? '>99%' : `${percent}%`;
 }
 
 function LegendRow({ slice }) {
@@ -40,7 +49,7 @@ function LegendRow({ slice }) {
         </Text>
       </View>
       <Text variant="section" isNumeric>
-        {slice.percent === 0 ? '<1%' : `${slice.percent}%`}
+        {slice.percentText}
       </Text>
     </Touchable>
   );
@@ -56,13 +65,14 @@ export function CategoryCard({ range, categories, invoiceCount }) {
   const slices = categorySlices.map((slice, index) => ({
     ...slice,
     key: slice.category,
+    percentText: formatPercent(slice.percent, categorySlices.length),
     color: slice.category === 'other' ? colors.outline : tones[sliceTones[index]].solid,
     onPress: () => openInvoices({ range, dimension: 'category', groupKey: slice.keys.join() }),
   }));
 
   return (
     <Card onLayout={onLayout} style={styles.card}>
-      <DonutChart slices={slices} size={Math.min(Math.round(cardWidth * 0.36), MAX_DONUT_SIZE)}>
+      <DonutChart slices={slices} size={clamp(Math.round(cardWidth * 0.36), MIN_DONUT_SIZE, MAX_DONUT_SIZE)}>
         <Text variant="title" weight="700" maxFontSizeMultiplier={1.1}>
           {formatNumber(invoiceCount)}
         </Text>
@@ -70,7 +80,7 @@ export function CategoryCard({ range, categories, invoiceCount }) {
           {t('invoiceUnit', { count: invoiceCount })}
         </Text>
       </DonutChart>
-      <View style={styles.fill}>
+      <View style={[styles.legend, { flexBasis: MIN_LEGEND_WIDTH * PixelRatio.getFontScale() }]}>
         {slices.map((slice) => (
           <LegendRow key={slice.key} slice={slice} />
         ))}
@@ -85,7 +95,15 @@ export function CategoryCard({ range, categories, invoiceCount }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg, padding: SPACING.lg },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACING.xl,
+    padding: SPACING.lg,
+  },
+  legend: { flexGrow: 1, flexShrink: 1 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: HEIGHTS.touchTarget },
   fill: { flex: 1 },
 });

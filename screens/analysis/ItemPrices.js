@@ -29,11 +29,11 @@ function pickComparedStores(stores) {
 
 function StorePriceRow({ store, isCheapest }) {
   const { t } = useTranslation('analysis');
-  const { formatDate, formatMoney } = useFormatters();
+  const { formatMonthDay, formatMoney } = useFormatters();
   const describeStore = useStoreDescriber();
   const { name } = describeStore(store.invoices[0]);
   const price = formatMoney(getLatestPrice(store));
-  const details = `${t('purchaseCount', { count: store.count })} · ${formatDate(store.prices.at(-1).date)}`;
+  const details = `${t('purchaseCount', { count: store.count })} · ${formatMonthDay(store.prices.at(-1).date)}`;
   return (
     <ListRow
       accessible

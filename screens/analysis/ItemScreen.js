@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -11,7 +10,7 @@ import { useMonthInvoices } from '../../hooks/useMonthInvoices.js';
 import { selectSellerResolver } from '../../store/sellers/selectors.js';
 import { AnalysisGate } from './AnalysisGate.js';
 import { ItemPrices } from './ItemPrices.js';
-import { useRangeParam } from './navigation.js';
+import { useKeyParam, useRangeParam } from './navigation.js';
 
 const HISTORY_MONTH_COUNT = 12;
 
@@ -19,7 +18,7 @@ const HISTORY_MONTH_COUNT = 12;
 export function ItemScreen() {
   const { t } = useTranslation('analysis');
   const { formatMonth } = useFormatters();
-  const { itemKey } = useLocalSearchParams();
+  const itemKey = useKeyParam();
   const monthKeys = listMonthsUntil(listRangeMonths(useRangeParam()).at(-1), HISTORY_MONTH_COUNT);
   const { invoices: allInvoices, status, retry } = useMonthInvoices(monthKeys);
   const resolveSeller = useSelector(selectSellerResolver);

@@ -26,5 +26,5 @@ export function MonthChart({ range }) {
     isHighlighted: monthKey === highlightedMonthKey,
     onPress: () => openInvoices({ range: monthKey }),
   }));
-  return <BarChart bars={bars} height={108} />;
+  return bars.some(({ value }) => value > 0) && <BarChart bars={bars} height={108} />;
 }

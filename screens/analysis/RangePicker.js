@@ -22,8 +22,11 @@ export function RangePicker({ range, onChange }) {
     .reverse();
   const unit = isYearRange(range) ? 'year' : 'month';
   const ranges = unit === 'year' ? uniq(monthKeys.map(getYearRange)) : monthKeys;
-  const monthRange =
-    unit === 'month' ? range : (monthKeys.find((monthKey) => monthKey.startsWith(range)) ?? `${range}-12`);
+
+  function toggleYear() {
+    if (unit === 'month') onChange(getYearRange(range));
+    else onChange(monthKeys.find((monthKey) => monthKey.startsWith(range)) ?? `${range}-12`);
+  }
 
   function buildStep(direction, rangeCount, isDisabled) {
     return { label: t(`${unit}.${direction}`), isDisabled, onPress: () => onChange(addRanges(range, rangeCount)) };
@@ -38,10 +41,7 @@ export function RangePicker({ range, onChange }) {
         previous={buildStep('previous', -1, range <= ranges.at(-1))}
         next={buildStep('next', 1, range >= ranges[0])}
       />
-      <Row gap={SPACING.xs}>
-        <Chip label={t('month.name')} isSelected={unit === 'month'} onPress={() => onChange(monthRange)} />
-        <Chip label={t('year.name')} isSelected={unit === 'year'} onPress={() => onChange(getYearRange(range))} />
-      </Row>
+      <Chip label={t('wholeYear')} isSelected={unit === 'year'} onPress={toggleYear} />
       {isSheetOpen && (
         <OptionSheet
           isVisible

@@ -14,7 +14,7 @@ function RankingRow({ entry: { count, total, foreignTotals = {} }, ...rowProps }
   return (
     <ListRow
       subtitle={[t('purchaseCount', { count }), ...foreignAmounts].join(' · ')}
-      lineCount={2}
+      lineCount={1}
       hasChevron={false}
       trailing={
         <Text weight="600" isNumeric>

@@ -1,3 +1,4 @@
+import { Buffer } from 'buffer';
 import { router, useLocalSearchParams } from 'expo-router';
 import { RANGE_PATTERN } from '../../domain/analysis/ranges.js';
 import { getMonthKey } from '../../domain/dates.js';
@@ -12,9 +13,20 @@ export function useRangeParam() {
   return RANGE_PATTERN.test(range) ? range : (Object.keys(monthSummaries).sort().at(-1) ?? getMonthKey(today));
 }
 
+/** expo-router decodes a parameter twice, which would alter a store or item name that contains "%20". */
+function encodeKey(key) {
+  return Buffer.from(key).toString('hex');
+}
+
+/** Returns the `groupKey` or `itemKey` with which the route was opened. */
+export function useKeyParam() {
+  const { encodedKey = '' } = useLocalSearchParams();
+  return Buffer.from(String(encodedKey), 'hex').toString();
+}
+
 /** Lists the invoices of `range`. With `dimension`, only those of `groupKey`; categories are joined with commas. */
-export function openInvoices(params) {
-  router.push({ pathname: '/analysis/invoices', params });
+export function openInvoices({ groupKey = '', ...params }) {
+  router.push({ pathname: '/analysis/invoices', params: { ...params, encodedKey: encodeKey(groupKey) } });
 }
 
 /** `subject` is `categories`, `stores` or `items`. */
@@ -23,5 +35,5 @@ export function openRanking(range, subject) {
 }
 
 export function openItem(range, itemKey) {
-  router.push({ pathname: '/analysis/item', params: { range, itemKey } });
+  router.push({ pathname: '/analysis/item', params: { range, encodedKey: encodeKey(itemKey) } });
 }

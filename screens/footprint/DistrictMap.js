@@ -10,10 +10,14 @@ import { getShade } from './shades.js';
 
 const MAX_HEIGHTS = { nation: 480, county: 380 };
 const LABEL_FONT_SIZE = 10.5;
+// A smaller visited district is circled, except in the crowded cities of the nationwide map.
+const MIN_VISIBLE_RADIUS = 3;
 
 /** `unitsPerPoint` converts a size on the screen to map units. */
 const DistrictShapes = memo(function DistrictShapesContent({ map, visitsByDistrict, unitsPerPoint, onSelect }) {
   const theme = useTheme();
+  const isNation = map === mapShapes.nation;
+  const markerRadius = MIN_VISIBLE_RADIUS * unitsPerPoint;
   const touchRadius = (HEIGHTS.touchTarget / 2) * unitsPerPoint;
   return (
     <G strokeLinejoin="round">
@@ -37,11 +41,27 @@ const DistrictShapes = memo(function DistrictShapesContent({ map, visitsByDistri
             fillOpacity={opacity}
             stroke={isIsland ? color : theme.colors.card}
             strokeOpacity={isIsland ? opacity : 1}
-            strokeWidth={unitsPerPoint * (map.countyBorders && !isIsland ? 0.5 : 1)}
+            strokeWidth={unitsPerPoint * (isNation && !isIsland ? 0.5 : 1)}
             onPress={() => onSelect(code)}
           />
         );
       })}
+      {map.districts
+        .filter(
+          ({ code, radius, isIsland }) => visitsByDistrict[code] && radius < markerRadius && (isIsland || !isNation),
+        )
+        .map(({ code, x, y }) => (
+          <Circle
+            key={code}
+            cx={x}
+            cy={y}
+            r={markerRadius * 1.5}
+            fill="transparent"
+            stroke={theme.colors.accentText}
+            strokeWidth={unitsPerPoint}
+            onPress={() => onSelect(code)}
+          />
+        ))}
     </G>
   );
 });

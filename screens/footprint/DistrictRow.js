@@ -14,14 +14,14 @@ export function DistrictRow({ district, visits, hasCounty }) {
   const { t } = useTranslation('footprint');
   const theme = useTheme();
   const { formatMoney } = useFormatters();
-  const { getName } = useRegionNames();
+  const { getName, getShortName } = useRegionNames();
   const visitText = visits ? t('passbook:invoiceCount', { count: visits.count }) : t('notVisited');
 
   return (
     <ListRow
       leading={<ColorSwatch {...getShade(theme, visits?.count)} />}
       title={getName(district)}
-      subtitle={hasCounty ? `${getName(COUNTIES_BY_CODE[district.countyCode])} · ${visitText}` : visitText}
+      subtitle={hasCounty ? `${getShortName(COUNTIES_BY_CODE[district.countyCode])} · ${visitText}` : visitText}
       trailing={
         visits && (
           <Text weight="600" isNumeric>

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip.js';
@@ -14,16 +14,20 @@ export function RegionChips({ countyCode, onChange }) {
   const { t } = useTranslation('footprint');
   const { getName } = useRegionNames();
   const scrollViewRef = useRef(null);
-  const offsetsRef = useRef(new Map());
+  const [offsetsByCode, setOffsetsByCode] = useState({});
+  const selectedOffset = offsetsByCode[countyCode] ?? 0;
   const regions = [
     { code: null, label: t('nation') },
     ...COUNTIES.map((county) => ({ code: county.code, label: getName(county) })),
   ];
 
   useEffect(() => {
-    const offset = offsetsRef.current.get(countyCode) ?? 0;
-    scrollViewRef.current.scrollTo({ x: Math.max(offset - SCROLL_INSET, 0) });
-  }, [countyCode]);
+    scrollViewRef.current.scrollTo({ x: Math.max(selectedOffset - SCROLL_INSET, 0) });
+  }, [selectedOffset]);
+
+  function saveOffset(code, { x }) {
+    setOffsetsByCode((offsets) => ({ ...offsets, [code]: x }));
+  }
 
   return (
     <ScrollView
@@ -34,7 +38,7 @@ export function RegionChips({ countyCode, onChange }) {
       contentContainerStyle={styles.chips}
     >
       {regions.map(({ code, label }) => (
-        <View key={String(code)} onLayout={({ nativeEvent }) => offsetsRef.current.set(code, nativeEvent.layout.x)}>
+        <View key={String(code)} onLayout={({ nativeEvent }) => saveOffset(code, nativeEvent.layout)}>
           <Chip label={label} isSelected={code === countyCode} onPress={() => onChange(code)} />
         </View>
       ))}
