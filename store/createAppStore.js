@@ -10,6 +10,7 @@ import { networkSlice } from './network.js';
 import { recordsSlice } from './records/slice.js';
 import { responseCacheSlice } from './responseCache.js';
 import { sellersSlice } from './sellers/slice.js';
+import { addSessionListeners } from './session/listeners.js';
 import { sessionSlice } from './session/slice.js';
 import { settingsSlice } from './settings.js';
 import { startupSlice } from './startup.js';
@@ -48,6 +49,7 @@ export function createAppStore(services) {
   addPersistenceListeners(startListening);
   addInvoiceListeners(startListening);
   addDrawListeners(startListening);
+  addSessionListeners(startListening);
   addSyncListeners(startListening);
 
   return configureStore({

@@ -1,16 +1,21 @@
 import { saveInvoices } from '../invoices/saveInvoices.js';
+import { fillSellerFields } from '../sellers/fillSellerFields.js';
 import { readChanges } from './readChanges.js';
 import { saveRecords } from './saveRecords.js';
 import { changesQuerySchema, changesSchema, uploadResultSchema, uploadSchema } from './schemas.js';
 
 const MAX_UPLOAD_BYTES = 8 * 1024 * 1024;
+const MAX_INLINE_LOOKUP_COUNT = 50;
 const RATE_LIMIT = { max: 600, timeWindow: 60_000 };
 
 export default async function registerSyncRoutes(app) {
   async function saveUploadedRecords(client, userId, kind, records) {
     if (kind !== 'invoices') return saveRecords(client, userId, kind, records);
     const result = await saveInvoices(client, userId, records);
-    if (result.changedInvoices.length > 0) await app.jobs.publish('invoices.saved', { userId }, { client });
+    if (result.changedInvoices.length === 0) return result;
+    // Scans get their store names in the download that follows. A larger upload leaves the look-up to the job.
+    if (records.length <= MAX_INLINE_LOOKUP_COUNT) await fillSellerFields(client, [userId]);
+    await app.jobs.publish('invoices.saved', { userId }, { client });
     return result;
   }
 
