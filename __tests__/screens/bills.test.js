@@ -121,15 +121,18 @@ test('says that the bill is paid when it is entered again after a lost response 
   expect(await screen.findByText(/You already paid this bill/)).toBeOnTheScreen();
 });
 
-test('retries a failed payment without entering the bill again', async () => {
-  await renderReview('failed');
-  await pressButton('Pay NT$789');
+test('retries a failed payment with its barcodes and its chosen amount', async () => {
+  await sendRequest('POST', '/dev/bill-gateway/scenario', { scenario: 'failed' });
+  await scanBill((await renderApp({ route: '/bills/pay?billType=creditCard', server, session })).camera);
+  await fillField('Amount (NT$)', '500');
+  await pressButton('Review payment');
+  await pressButton('Pay NT$500');
   await screen.findByText('Payment failed');
   await sendRequest('POST', '/dev/bill-gateway/scenario', { scenario: 'paid' });
 
   await pressButton('Try again');
   await pressButton('Review payment');
-  await pressButton('Pay NT$789');
+  await pressButton('Pay NT$500');
 
   expect(await screen.findByText('Payment complete')).toBeOnTheScreen();
 });
@@ -179,8 +182,9 @@ test('pays from the chosen account', async () => {
   expect(await listPayments()).toMatchObject([{ accountMasked: '****6789' }]);
 });
 
-test('adds a bank account', async () => {
-  await renderApp({ route: '/bills/accounts', server, session });
+test('keeps a scanned bill while the first bank account is added', async () => {
+  session = await server.registerMember();
+  await scanBill((await renderApp({ route: '/bills/pay?billType=water', server, session })).camera);
   await pressButton('Add a bank account');
   await fillField('Bank code', '812');
   await fillField('Account number', '1111-2222-3333');
@@ -189,6 +193,7 @@ test('adds a bank account', async () => {
   await pressButton('Verify and add');
 
   expect(await screen.findByText('****3333')).toBeOnTheScreen();
+  expect(screen.getByText('NT$789')).toBeOnTheScreen();
 });
 
 test('removes a bank account', async () => {

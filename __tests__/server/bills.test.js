@@ -50,8 +50,8 @@ describe('outcomes', () => {
   });
 
   test('leaves a payment pending after a timeout', async () => {
-    const shortTimeout = AbortSignal.timeout(100);
-    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(shortTimeout);
+    const createTimeoutSignal = AbortSignal.timeout;
+    jest.spyOn(AbortSignal, 'timeout').mockImplementationOnce(() => createTimeoutSignal(100));
 
     expect((await payWithScenario('noResponse')).status).toBe('submitted');
   });

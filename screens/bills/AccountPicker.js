@@ -10,10 +10,6 @@ import { SectionHeader } from '../../components/SectionHeader.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useBankName } from '../../hooks/useBankName.js';
 
-function openAccountForm() {
-  router.push('/bills/add-account');
-}
-
 /** Shows the paying `account`, and lets the user choose another of `query`'s accounts or add one. */
 export function AccountPicker({ query, account, onSelect }) {
   const { t } = useTranslation('bills');
@@ -25,6 +21,13 @@ export function AccountPicker({ query, account, onSelect }) {
     return <Banner tone="orange" message={t('accounts.loadFailed')} action={action} />;
   }
   if (!query.data) return <Skeleton rowCount={1} />;
+  if (!account) return <Banner message={t('accounts.required')} />;
+
+  function openAccountForm() {
+    // Without a choice the first account pays, which will be the new one.
+    onSelect(null);
+    router.push('/bills/add-account');
+  }
 
   function openSheet() {
     Keyboard.dismiss();
@@ -33,28 +36,15 @@ export function AccountPicker({ query, account, onSelect }) {
 
   return (
     <>
-      <SectionHeader
-        title={t('fields.account')}
-        action={account && { label: t('accounts.addShort'), onPress: openAccountForm }}
-      />
+      <SectionHeader title={t('fields.account')} action={{ label: t('accounts.addShort'), onPress: openAccountForm }} />
       <ListGroup>
-        {account ? (
-          <ListRow
-            icon="business-outline"
-            tone="accent"
-            title={getBankName(account.bankCode)}
-            subtitle={account.accountMasked}
-            onPress={openSheet}
-          />
-        ) : (
-          <ListRow
-            icon="add"
-            tone="accent"
-            title={t('accounts.add')}
-            subtitle={t('accounts.required')}
-            onPress={openAccountForm}
-          />
-        )}
+        <ListRow
+          icon="business-outline"
+          tone="accent"
+          title={getBankName(account.bankCode)}
+          subtitle={account.accountMasked}
+          onPress={openSheet}
+        />
       </ListGroup>
       <OptionSheet
         isVisible={isSheetVisible}

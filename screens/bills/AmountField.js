@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/FormField.js';
 
-export function AmountField({ control, ...props }) {
+export function AmountField({ control }) {
   const { t } = useTranslation('bills');
-  return <FormField control={control} name="amount" label={t('fields.amount')} keyboardType="number-pad" {...props} />;
+  return <FormField control={control} name="amount" label={t('fields.amount')} keyboardType="number-pad" />;
 }

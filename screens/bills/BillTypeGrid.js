@@ -10,24 +10,41 @@ import { BILL_TYPES } from '../../domain/bills/billSchema.js';
 import { BILL_TYPE_TILES } from './billAppearance.js';
 import { useBillPayAvailability } from './useBillPayAvailability.js';
 
+function GridButton({ label, tile, href, isDisabled = false }) {
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => router.push(href)}
+      style={[styles.cell, isDisabled && styles.disabled]}
+    >
+      <IconTile {...tile} size={46} />
+      <Text variant="caption" weight="500" align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A button for each bill type, and one for the bank accounts. */
 export function BillTypeGrid() {
   const { t } = useTranslation('bills');
   const { isAvailable } = useBillPayAvailability();
   return (
     <Card style={styles.grid}>
       {BILL_TYPES.map((billType) => (
-        <Touchable
+        <GridButton
           key={billType}
-          disabled={!isAvailable}
-          onPress={() => router.push({ pathname: '/bills/pay', params: { billType } })}
-          style={[styles.cell, !isAvailable && styles.disabled]}
-        >
-          <IconTile {...BILL_TYPE_TILES[billType]} size={46} />
-          <Text variant="caption" weight="500" align="center">
-            {t(`types.${billType}`)}
-          </Text>
-        </Touchable>
+          label={t(`types.${billType}`)}
+          tile={BILL_TYPE_TILES[billType]}
+          href={{ pathname: '/bills/pay', params: { billType } }}
+          isDisabled={!isAvailable}
+        />
       ))}
+      <GridButton
+        label={t('accounts.shortTitle')}
+        tile={{ icon: 'business-outline', tone: 'neutral' }}
+        href="/bills/accounts"
+      />
     </Card>
   );
 }

@@ -1,11 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ListGroup, ListGroupItem } from '../../components/ListGroup.js';
-import { ListRow } from '../../components/ListRow.js';
+import { ListGroupItem } from '../../components/ListGroup.js';
 import { PullToRefresh } from '../../components/PullToRefresh.js';
 import { QueryContent } from '../../components/QueryContent.js';
 import { Screen } from '../../components/Screen.js';
@@ -24,9 +22,6 @@ function BillsHeader() {
     <View style={styles.header}>
       <AvailabilityBanner />
       <BillTypeGrid />
-      <ListGroup>
-        <ListRow icon="business-outline" title={t('accounts.title')} onPress={() => router.push('/bills/accounts')} />
-      </ListGroup>
       <SectionHeader title={t('history.title')} />
     </View>
   );

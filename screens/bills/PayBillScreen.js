@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -67,13 +67,13 @@ function BillForm({ billType, failedPayment }) {
     form.reset(undefined, { keepValues: true, keepDirty: true });
   }
 
+  const nextAction =
+    accountsQuery.data?.length === 0
+      ? { label: t('accounts.add'), isDisabled: !isAvailable, onPress: () => router.push('/bills/add-account') }
+      : { label: t('form.review'), isDisabled: !isAvailable || !account, onPress: form.submit };
+
   return (
-    <Screen
-      title={t(`types.${billType}`)}
-      footer={
-        !isScanning && <Button label={t('form.review')} isDisabled={!isAvailable || !account} onPress={form.submit} />
-      }
-    >
+    <Screen title={t(`types.${billType}`)} footer={!isScanning && <Button {...nextAction} />}>
       <AvailabilityBanner />
       <SegmentedControl
         options={SOURCES.map((value) => ({ value, label: t(`form.sources.${value}`) }))}
@@ -99,7 +99,7 @@ export function PayBillScreen() {
   if (!BILL_TYPES.includes(billType)) return <Redirect href="/bills" />;
   return (
     <BillsGate>
-      <BillForm key={billType} billType={billType} failedPayment={failedPayment} />
+      <BillForm key={failedPayment?.id ?? billType} billType={billType} failedPayment={failedPayment} />
     </BillsGate>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { BarcodeScanner } from '../../components/BarcodeScanner.js';
+import { DetailRow } from '../../components/DetailRow.js';
 import { Icon } from '../../components/Icon.js';
 import { ListGroup } from '../../components/ListGroup.js';
 import { Row } from '../../components/Row.js';
@@ -13,6 +14,7 @@ import { HEIGHTS, SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { parseBillBarcodes, parseBillSegment } from '../../domain/bills/billBarcodes.js';
 import { isAmountEditable } from '../../domain/bills/billSchema.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
 import { AmountField } from './AmountField.js';
 
 const BARCODE_TYPES = ['code39', 'code128'];
@@ -33,18 +35,20 @@ function SegmentRow({ index, text }) {
 /** Collects a bill's three barcodes, in any order, into the `barcodes` and `amount` of `form`. */
 export function ScannedBillFields({ form: { control, getValues, setValue }, billType }) {
   const { t } = useTranslation('bills');
+  const { formatMoney } = useFormatters();
   const barcodes = useWatch({ control, name: 'barcodes' });
   const scannedBill = parseBillBarcodes(barcodes);
-  const scannedAmount = scannedBill?.amount;
+  const fixedAmount = scannedBill && !isAmountEditable({ billType, barcodes }) ? scannedBill.amount : null;
 
-  // This also runs on a return from typing, which shares the amount field.
+  // Typing the details shares the amount field, so a return from there restores the barcode's amount.
   useEffect(() => {
-    if (scannedAmount > 0) setValue('amount', String(scannedAmount), { shouldValidate: true });
-    if (scannedAmount === 0) setValue('amount', '');
-  }, [scannedAmount, setValue]);
+    if (fixedAmount !== null) setValue('amount', String(fixedAmount));
+  }, [fixedAmount, setValue]);
 
   function setBarcodes(nextBarcodes) {
     setValue('barcodes', nextBarcodes, { shouldDirty: true });
+    const nextBill = parseBillBarcodes(nextBarcodes);
+    if (nextBill) setValue('amount', nextBill.amount === 0 ? '' : String(nextBill.amount));
   }
 
   function addBarcode(barcode) {
@@ -67,7 +71,12 @@ export function ScannedBillFields({ form: { control, getValues, setValue }, bill
       {scannedBill?.isChecksumValid === false && (
         <Banner tone="orange" icon="warning-outline" message={t('scan.checksumMismatch')} />
       )}
-      {scannedBill && <AmountField control={control} readOnly={!isAmountEditable({ billType, barcodes })} />}
+      {scannedBill && fixedAmount === null && <AmountField control={control} />}
+      {fixedAmount !== null && (
+        <ListGroup>
+          <DetailRow label={t('scan.amount')} value={formatMoney(fixedAmount)} />
+        </ListGroup>
+      )}
     </>
   );
 }

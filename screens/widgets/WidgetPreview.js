@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
+import { Touchable } from '../../components/Touchable.js';
+import { RADII } from '../../constants/layout.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { useToast } from '../../hooks/useToast.js';
 import { CardBarcode, CardFrame, CardMessage } from '../cards/CardFace.js';
 
 /** A widget as the home screen shows it, with a button that adds it where the phone allows that. */
-export function WidgetPreview({ widgetName, content: { title, color, barcode, emptyMessage } }) {
+export function WidgetPreview({ widgetName, content: { title, color, route, barcode, emptyMessage } }) {
   const { t } = useTranslation('widgets');
   const { widgets } = useServices();
   const { showError } = useToast();
@@ -17,9 +20,11 @@ export function WidgetPreview({ widgetName, content: { title, color, barcode, em
 
   return (
     <>
-      <CardFrame title={title} backgroundColor={color}>
-        {barcode ? <CardBarcode {...barcode} /> : <CardMessage message={emptyMessage} />}
-      </CardFrame>
+      <Touchable onPress={() => router.navigate(route)} style={{ borderRadius: RADII.card }}>
+        <CardFrame title={title} backgroundColor={color}>
+          {barcode ? <CardBarcode {...barcode} /> : <CardMessage message={emptyMessage} />}
+        </CardFrame>
+      </Touchable>
       {widgets.pinWidget && (
         <Button
           variant="secondary"

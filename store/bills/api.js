@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { api } from '../api.js';
 
 function getPaymentUrl(id) {
@@ -33,6 +34,12 @@ export const billsApi = api.enhanceEndpoints({ addTagTypes: ['BankAccounts', 'Bi
         data,
       }),
       invalidatesTags: ['BankAccounts', 'Bills'],
+      // The receipt then opens at once, even if the connection drops right after the response.
+      onQueryStarted(_request, { dispatch, queryFulfilled }) {
+        const cachePayment = ({ data }) =>
+          dispatch(billsApi.util.upsertQueryEntries([{ endpointName: 'getPayment', arg: data.id, value: data }]));
+        queryFulfilled.then(cachePayment, noop);
+      },
     }),
     markInvoiceLinked: build.mutation({
       query: (id) => ({ method: 'PATCH', url: getPaymentUrl(id), data: { invoiceLinked: true } }),
