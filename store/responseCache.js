@@ -1,7 +1,7 @@
 // The last response of selected queries, kept on the device for each account.
 import { createSlice } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit';
-import { accountOpened, selectAccountId } from './account/slice.js';
+import { accountOpened, selectAccountId, selectSessionAccountId } from './account/slice.js';
 import { getAccountKey } from './storage/keys.js';
 import { writeFailed } from './storage/slice.js';
 
@@ -39,7 +39,10 @@ export function loadCachedResponse(accountId, cacheKey) {
 export function saveCachedResponse(accountId, cacheKey, data) {
   return async (dispatch, getState, { jsonStorage }) => {
     const entry = { data };
-    if (accountId !== selectAccountId(getState()) || isEqual(entry, selectCacheEntry(getState(), cacheKey))) return;
+    // During a sign-in, the new member's response can arrive while the previous account is still open.
+    const isCurrentAccount =
+      accountId === selectAccountId(getState()) && accountId === selectSessionAccountId(getState());
+    if (!isCurrentAccount || isEqual(entry, selectCacheEntry(getState(), cacheKey))) return;
     dispatch(responseCached({ cacheKey, entry }));
     await jsonStorage.writeValue(getStorageKey(accountId, cacheKey), entry).catch(() => dispatch(writeFailed()));
   };

@@ -1,10 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
-import { GUEST_ACCOUNT_ID } from './account/slice.js';
+import { selectSessionAccountId } from './account/slice.js';
 import { openAccount } from './account/thunks.js';
 import { api } from './api.js';
 import { subscribeToDeviceEvents } from './network.js';
-import { selectUser } from './session/slice.js';
 import { restoreSession } from './session/thunks.js';
 import { restorePersistedSlices } from './storage/persistedSlices.js';
 
@@ -31,7 +30,7 @@ export function startApp() {
   return async (dispatch, getState, { databaseRef }) => {
     try {
       await Promise.all([dispatch(restorePersistedSlices()), dispatch(restoreSession())]);
-      await dispatch(openAccount(selectUser(getState())?.id ?? GUEST_ACCOUNT_ID));
+      await dispatch(openAccount(selectSessionAccountId(getState())));
       const unsubscribe = await dispatch(subscribeToDeviceEvents());
       dispatch(appStarted());
       return () => {

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { EMPTY_MANIFEST } from '../database/manifest.js';
+import { selectUser } from '../session/slice.js';
 
 export const GUEST_ACCOUNT_ID = 'guest';
 
@@ -22,3 +23,8 @@ export const accountSlice = createSlice({
 
 export const { accountOpened, databaseChanged } = accountSlice.actions;
 export const { selectAccountId, selectIsGuestAccount, selectManifest, selectShardEntries } = accountSlice.selectors;
+
+/** Returns the account that the session calls for. It differs from the open one while the user signs in or out. */
+export function selectSessionAccountId(state) {
+  return selectUser(state)?.id ?? GUEST_ACCOUNT_ID;
+}
