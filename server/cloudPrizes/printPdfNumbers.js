@@ -7,6 +7,7 @@ import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const INVOICE_NUMBER_PATTERN = /[A-Z]{2}\d{8}/g;
 const TRAILER_BYTE_COUNT = 1024;
+const PAGES_PER_CLEANUP = 100;
 const CMAP_DIRECTORY = fileURLToPath(new URL('cmaps/', import.meta.resolve('pdfjs-dist/package.json')));
 
 async function openPdf(filePath) {
@@ -25,7 +26,6 @@ async function openPdf(filePath) {
 async function readPageNumbers(pdf, pageNumber) {
   const page = await pdf.getPage(pageNumber);
   const { items } = await page.getTextContent();
-  page.cleanup();
   // A number can be split over text items, or have a space or a dash after its letters.
   const text = items.map(({ str }) => str).join('');
   return text.replace(/[\s-]/g, '').match(INVOICE_NUMBER_PATTERN) ?? [];
@@ -36,6 +36,8 @@ async function* generateLines(filePaths) {
     const pdf = await openPdf(filePath);
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
       yield `${JSON.stringify({ fileIndex, numbers: await readPageNumbers(pdf, pageNumber) })}\n`;
+      // PDF.js caches data for every page that it has read.
+      if (pageNumber % PAGES_PER_CLEANUP === 0) await pdf.cleanup();
     }
     await pdf.destroy();
   }

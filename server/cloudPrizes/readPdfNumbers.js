@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 const SCRIPT_PATH = fileURLToPath(new URL('printPdfNumbers.js', import.meta.url));
 const MAX_HEAP_MB = 512;
-const TIMEOUT_MS = 30 * 60_000;
+const TIMEOUT_MS = 60 * 60_000;
 
 /**
  * Awaits `onPage({ fileIndex, numbers })` for each page of `filePaths`, with the invoice numbers in its text.

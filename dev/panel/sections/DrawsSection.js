@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
+import { requestData } from '../../../store/api.js';
 import { recheckInvoices } from '../../../store/draws/recheck.js';
 import { drawsChanged } from '../../../store/draws/slice.js';
-import { requestData } from '../../../store/session/thunks.js';
 import { syncNow } from '../../../store/sync/thunks.js';
 import { PanelAction, PanelSection } from '../PanelControls.js';
 
