@@ -82,7 +82,7 @@ test('progress is shown until the file is written', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Export and share' }));
 
   expect(await screen.findByText('Creating the spreadsheet…')).toBeOnTheScreen();
-  expect(screen.getByRole('progressbar', { name: 'Export progress' })).toHaveAccessibilityValue({ now: 67 });
+  expect(screen.getByRole('progressbar', { name: 'Export progress' })).toHaveAccessibilityValue({ now: 60 });
 });
 
 test('a member without the service is led to the shop', async () => {

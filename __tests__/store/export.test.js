@@ -85,9 +85,9 @@ test('progress is reported before each month and before the write', async () => 
   await exportRows([{}], { monthKeys: ['2025-09', '2025-10'], onProgress: (step) => steps.push(step) });
 
   expect(steps).toEqual([
-    { progress: 0.25, monthKey: '2025-09' },
-    { progress: 0.5, monthKey: '2025-10' },
-    { progress: 0.75, monthKey: null },
+    { progress: 0, monthKey: '2025-09' },
+    { progress: 0.3, monthKey: '2025-10' },
+    { progress: 0.6, monthKey: null },
   ]);
 });
 

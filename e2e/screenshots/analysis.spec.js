@@ -43,6 +43,30 @@ test('Analysis of a year of invoices', async ({ app, page, server }) => {
   await app.capture('analysis/outlier-stores');
 });
 
+test('Analysis and the map when storage fails or is slow', async ({ app, page, server }) => {
+  await app.open('/', { session: await server.registerMember(), invoices: buildDemoInvoices(TODAY) });
+  await app.launch('/analysis');
+  await app.waitForText('Top stores');
+  await page.evaluate(() => {
+    window.piaoji.services.storage.getItem = () => Promise.reject(new Error('read failed'));
+  });
+  await app.pressButton('Previous month');
+  await app.waitForText('Try again');
+  await app.capture('analysis/error');
+  await app.pressButton('Footprint Map');
+  await app.waitForText('Try again');
+  await app.capture('footprint/error');
+
+  await page.evaluate(() => {
+    window.piaoji.services.storage.getItem = () => new Promise(() => {});
+  });
+  await app.pressButton('Back');
+  await app.pressButton('Try again');
+  await app.capture('analysis/loading');
+  await app.pressButton('Footprint Map');
+  await app.capture('footprint/loading');
+});
+
 test('Analysis with little or no data', async ({ app, server }) => {
   await app.open('/analysis');
   await app.capture('analysis/guest');

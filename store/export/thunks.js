@@ -8,6 +8,8 @@ import { selectSellerResolver } from '../sellers/selectors.js';
 const MAX_ROW_COUNT = 50_000;
 // Long enough for React to commit the progress before the next step blocks.
 const RENDER_DELAY_MS = 20;
+// Building the workbook is the longest step, and reports no progress of its own.
+const PROGRESS_BEFORE_WRITE = 0.6;
 
 function createExportError(code, message, cause) {
   return Object.assign(new Error(message, { cause }), { code });
@@ -23,7 +25,10 @@ function createExportError(code, message, cause) {
 export function exportInvoices({ monthKeys, labels, onProgress }) {
   return async (dispatch, getState, { services }) => {
     async function reportStep(stepIndex) {
-      onProgress({ progress: (stepIndex + 1) / (monthKeys.length + 2), monthKey: monthKeys[stepIndex] ?? null });
+      onProgress({
+        progress: (stepIndex / monthKeys.length) * PROGRESS_BEFORE_WRITE,
+        monthKey: monthKeys[stepIndex] ?? null,
+      });
       await delay(RENDER_DELAY_MS);
     }
 
