@@ -68,11 +68,12 @@ test('no foreign key can block the deletion of a user', async () => {
   expect(rows).toEqual([]);
 });
 
-test('the job leaves no row with the ID or address of a member who has used every feature', async () => {
+test('the jobs leave no row with the ID or address of a member who has used every feature', async () => {
   const { token, user } = await createSeededMember(server.app);
 
   await server.createCaller(token).post('/deletion-requests');
   await server.runJobs();
+  await server.runJob('revoke-gateway-tokens');
 
   expect([await countRowsContaining(user.id), await countRowsContaining(user.email)]).toEqual([{}, {}]);
 });

@@ -111,5 +111,3 @@ export function updateUser(changes) {
     await dispatch(storeUser(await dispatch(requestData({ method: 'PATCH', url: '/me', data: changes }))));
   };
 }
-
-export { requestData };
