@@ -152,9 +152,9 @@ export const THEMES = {
       outline: '#69696E',
       text: '#F4F3EF',
       secondary: '#A5A5A8',
-      accent: '#6A707B',
-      accentText: '#D5D8DE',
-      accentTint: '#2A2C31',
+      accent: '#536E99',
+      accentText: '#BCCCE6',
+      accentTint: '#222A37',
     },
   },
 };

@@ -7,17 +7,7 @@ export const RECURRENCES = ['once', 'weekly', 'monthly'];
 export const ITEM_KINDS = ['theme', 'exportService', 'goods', 'petFood', 'petToy'];
 // The app holds the colours of each theme and the drawing of each artwork.
 export const SHOP_THEME_IDS = ['oolong', 'sakura', 'lagoon', 'milkTea', 'nightMarket', 'ink'];
-export const ARTWORKS = [
-  'millet',
-  'pineappleCake',
-  'bubbleTea',
-  'ball',
-  'spinningTop',
-  'lantern',
-  'tote',
-  'mug',
-  'gift',
-];
+const ARTWORKS = ['millet', 'pineappleCake', 'bubbleTea', 'ball', 'spinningTop', 'lantern', 'tote', 'mug', 'gift'];
 
 const MAX_INTEGER = 1_000_000;
 
