@@ -26,6 +26,17 @@ test('File import', async ({ app, page }) => {
   await app.capture('import/result');
 });
 
+test('File import in progress', async ({ app, page }) => {
+  await app.open('/import');
+  await chooseFile(page, '__tests__/fixtures/portal-export.csv');
+  await page.evaluate(() => {
+    window.piaoji.services.storage.setItem = () => new Promise(() => {});
+  });
+  await app.pressButton('Import 6 invoices');
+  await app.waitForText('Importing');
+  await app.capture('import/progress');
+});
+
 test('Love Codes', async ({ app, page, server }) => {
   await app.open('/love-codes');
   await app.capture('love-codes/guest');
@@ -37,10 +48,11 @@ test('Love Codes', async ({ app, page, server }) => {
   await app.setIsOnline(true);
   await app.waitForText('Organizations');
   await app.capture('love-codes/list');
-  await page.getByRole('radio', { name: /山徑/ }).click();
-  await app.capture('love-codes/default');
   await page.getByRole('searchbox', { name: 'Search by code or name' }).fill('4242');
   await app.capture('love-codes/unlisted');
+  await app.pressButton('Clear search');
+  await page.getByRole('radio', { name: /山徑/ }).click();
+  await app.capture('love-codes/default');
 });
 
 test('Prize Account', async ({ app, page, server }) => {
