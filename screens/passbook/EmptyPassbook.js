@@ -8,6 +8,7 @@ import { GUTTER, SPACING } from '../../constants/layout.js';
 import { getDrawDate, getNextDrawPeriodId } from '../../domain/periods.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToday } from '../../hooks/useToday.js';
+import { RejectedCodeNotice } from '../barcode/RejectedCodeNotice.js';
 import { usePassbookRefresh } from './usePassbookRefresh.js';
 
 export function EmptyPassbook() {
@@ -19,6 +20,7 @@ export function EmptyPassbook() {
   return (
     <ScrollView contentContainerStyle={styles.content} refreshControl={<PullToRefresh onRefresh={refreshPassbook} />}>
       <DataBanners />
+      <RejectedCodeNotice />
       <EmptyState
         title={t('empty.title')}
         message={t('empty.message', { date: formatLongMonthDay(nextDrawDate) })}

@@ -7,6 +7,7 @@ import { ErrorState } from '../../components/ErrorState.js';
 import { InvoiceList } from '../../components/InvoiceList.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useMonthInvoices } from '../../hooks/useMonthInvoices.js';
+import { RejectedCodeNotice } from '../barcode/RejectedCodeNotice.js';
 import { DrawSummaryCard } from '../prizes/DrawSummaryCard.js';
 import { ReminderPrompt } from '../prizes/ReminderPrompt.js';
 import { MonthCard } from './MonthCard.js';
@@ -34,6 +35,7 @@ export function MonthInvoices({ monthSummaries }) {
   const header = (
     <>
       <DataBanners />
+      <RejectedCodeNotice />
       <DrawSummaryCard />
       <MonthCard monthKey={monthKey} monthSummaries={monthSummaries} onSelectMonth={setSelectedMonthKey} />
       <WinsBanner />
