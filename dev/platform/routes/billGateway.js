@@ -1,7 +1,12 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { createHash, randomInt, randomUUID } from 'node:crypto';
 import { FAKE_BILL_GATEWAY_KEY } from '../credentials.js';
 
 const REJECTED_ACCOUNT_SUFFIX = '0000';
+
+/** A token's prefix identifies its customer, so that the dev database's accounts still work after a restart. */
+function getTokenPrefix(customerId) {
+  return createHash('sha256').update(customerId).digest('hex');
+}
 
 /**
  * The bill gateway of docs/bill-pay.md. It rejects an account whose number ends in 0000. A customer's scenario decides
@@ -12,15 +17,16 @@ export default async function registerBillGateway(platform) {
   const customers = new Map();
   const payments = new Map();
 
-  function getCustomer(customerId) {
-    if (!customers.has(customerId)) {
-      customers.set(customerId, { scenario: 'paid', charges: [], requestCount: 0, revokedTokens: new Set() });
+  function getTokenCustomer(token) {
+    const [prefix] = token.split(':');
+    if (!customers.has(prefix)) {
+      customers.set(prefix, { scenario: 'paid', charges: [], requestCount: 0, revokedTokens: new Set() });
     }
-    return customers.get(customerId);
+    return customers.get(prefix);
   }
 
-  function getTokenCustomer(token) {
-    return getCustomer(token.split(':')[0]);
+  function getCustomer(customerId) {
+    return getTokenCustomer(getTokenPrefix(customerId));
   }
 
   function settlePayment(payment, status) {
@@ -52,8 +58,7 @@ export default async function registerBillGateway(platform) {
     const customer = getCustomer(body.customerId);
     if (customer.scenario === 'unavailable') return reply.code(503).send();
     if (body.accountNumber.endsWith(REJECTED_ACCOUNT_SUFFIX)) return { status: 'rejected' };
-    // The token names its customer, so that the dev database's accounts still work after this process restarts.
-    return { status: 'active', token: `${body.customerId}:${randomUUID()}` };
+    return { status: 'active', token: `${getTokenPrefix(body.customerId)}:${randomUUID()}` };
   });
 
   platform.post('/bill-gateway/revocations', async ({ body }, reply) => {
