@@ -47,6 +47,8 @@ function Scanner() {
     cameraState.previewProps.onReady();
   }
 
+  if (cameraState.status === 'loading') return <View style={styles.screen} />;
+
   const hintActions = { rightCodeOnly: () => changeMode('text'), unreadable: scanCameraPhoto };
   const activity = (
     <>
