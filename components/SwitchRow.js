@@ -6,7 +6,9 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }) {
   const { colors } = useTheme();
   const control = (
     <Switch
+      accessible
       aria-label={rowProps.title}
+      aria-checked={isOn}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
