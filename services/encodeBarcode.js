@@ -1,6 +1,6 @@
 // A barcode is encoded as its rows of modules, "1" for black and "0" for white. A linear barcode has one row.
 import bwipjs from '@bwip-js/react-native';
-import { chunk } from 'es-toolkit';
+import { chunk, memoize } from 'es-toolkit';
 
 const LINEAR_QUIET_ZONE = '0'.repeat(11);
 const QR_QUIET_ZONE = '0'.repeat(4);
@@ -19,11 +19,14 @@ function encodeQr(text) {
   return [...quietRows, ...rows, ...quietRows];
 }
 
+// A QR code takes tens of milliseconds without a JIT, and the carousel, the card and the widget draw the same one.
+const encodeQrOnce = memoize(encodeQr);
+
 /**
  * Returns the rows of a barcode, quiet zone included. Throws when `symbology` cannot encode `text`.
  *
  * @param {'code128' | 'code39' | 'ean13' | 'qr'} symbology
  */
 export function encodeBarcode(symbology, text) {
-  return symbology === 'qr' ? encodeQr(text) : encodeLinear(symbology, text);
+  return symbology === 'qr' ? encodeQrOnce(text) : encodeLinear(symbology, text);
 }
