@@ -15,7 +15,7 @@ function normalizeMobileBarcode(text) {
     .toUpperCase();
 }
 
-export const mobileBarcodeSchema = z
+const mobileBarcodeSchema = z
   .string('MOBILE_BARCODE_INVALID')
   .overwrite(normalizeMobileBarcode)
   .regex(/^\/[0-9A-Z.+-]{7}$/, 'MOBILE_BARCODE_INVALID');
