@@ -142,7 +142,7 @@ export const THEMES = {
       secondary: '#5C5B58',
       accent: '#30343B',
       accentText: '#30343B',
-      accentTint: '#E3E3E0',
+      accentTint: '#E4E8EE',
     },
     dark: {
       background: '#000000',

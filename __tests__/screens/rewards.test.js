@@ -105,6 +105,16 @@ describe('shop', () => {
     await waitFor(() => expect(screen.getByText('My themes')).toHaveStyle({ color: THEMES.oolong.light.secondary }));
   });
 
+  test('returns to an unlocked export screen after selling its service', async () => {
+    await renderRewards(server, { route: '/export', coins: 200, invoices: buildScannedInvoices(1) });
+
+    await pressButton('Get it in the shop');
+    await pressButton('Buy for 200 coins');
+    await pressButton('Export invoices');
+
+    expect(await screen.findByText('Excel workbook (.xlsx)')).toBeOnTheScreen();
+  });
+
   test('is disabled offline, with a banner', async () => {
     const { network } = await renderRewards(server, { route: '/shop?kind=exportService', coins: 500 });
     await screen.findByRole('button', { name: 'Buy for 200 coins' });
