@@ -4,7 +4,7 @@ import { PRIZE_TIERS } from '../prizes.js';
 import { createTextSchema, timestampSchema } from '../sync/fields.js';
 import { CATEGORIES } from './categories.js';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 export const MAX_STORE_NAME_LENGTH = 100;
 // The limits of the Ministry's e-invoice message format.
 const MAX_ITEM_COUNT = 999;

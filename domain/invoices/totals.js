@@ -1,7 +1,7 @@
 import { roundToCents } from '../amounts.js';
 
 /** Returns what `invoice` adds to an NT$ total: 0 when it is void, foreign or has no amount. */
-export function getSpentAmount(invoice) {
+function getSpentAmount(invoice) {
   return invoice.isVoid || invoice.currency !== null ? 0 : (invoice.amount ?? 0);
 }
 
