@@ -67,8 +67,7 @@ export function createRecordBuilder(headerCells = DEFAULT_TITLES) {
   const columnIndexes = DEFAULT_TITLES.map((title) => titles.indexOf(title));
   const hasOriginalOrder = titles.join().includes(TRAILING_TITLES.join());
   const trailingStart = titles.indexOf(TITLES_BY_FIELD.sellerName);
-  const addedColumnIndex = titles.findIndex((title, index) => title && index >= trailingStart + TRAILING_TITLES.length);
-  const trailingEnd = addedColumnIndex === -1 ? titles.length : addedColumnIndex;
+  const trailingEnd = trailingStart + TRAILING_TITLES.length;
 
   return (cells) => {
     const record = {};
@@ -76,8 +75,9 @@ export function createRecordBuilder(headerCells = DEFAULT_TITLES) {
       record[field] = cells[columnIndexes[index]];
     });
     if (hasOriginalOrder) {
-      const surplusCount = Math.max(cells.length - titles.length, 0);
-      const trailingCells = dropRightWhile(cells.slice(trailingStart, trailingEnd + surplusCount), isBlank);
+      // A titled column after the item name is the user's own.
+      const overflowCells = cells.filter((_cell, index) => index >= trailingEnd && !titles[index]);
+      const trailingCells = dropRightWhile([...cells.slice(trailingStart, trailingEnd), ...overflowCells], isBlank);
       Object.assign(record, readTrailingFields(trailingCells, isVoidStatus(record.status)));
     } else {
       const untitledCells = cells.filter((cell, index) => !titles[index] && !isBlank(cell));

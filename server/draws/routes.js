@@ -9,7 +9,7 @@ export default async function registerDrawRoutes(app) {
   app.get(
     '/periods/latest',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimit: false },
       // Every device calls this on each launch and foreground; logging a request costs more than answering it.
       logLevel: 'error',
       schema: { summary: 'Get the latest two draws, newest first', response },
@@ -23,7 +23,7 @@ export default async function registerDrawRoutes(app) {
   app.get(
     '/periods',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimit: false },
       schema: {
         summary: 'Get the draws from the period `since` (inclusive; all by default), newest first',
         querystring: z.object({ since: drawPeriodSchema.shape.id.optional() }),

@@ -90,6 +90,12 @@ describe('portal download', () => {
     expect(parseInvoices(PORTAL.replace('00444444', '444444'))).toEqual(parseInvoices(PORTAL));
   });
 
+  test('ignores a column that the user added', () => {
+    const text = resave(PORTAL, { mapCells: (cells) => cells.toSpliced(14, 0, '備註') });
+
+    expect(parseInvoices(text)).toEqual(parseInvoices(PORTAL));
+  });
+
   test('reads reordered columns by their titles', () => {
     const text = buildPortalFile({}, { name: '少冰,半糖' });
 
