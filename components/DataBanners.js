@@ -19,7 +19,7 @@ export function DataBanners() {
           tone="orange"
           icon="key-outline"
           message={t('explanation.expired')}
-          action={{ label: t('common:signIn'), onPress: () => router.push('/sign-in') }}
+          action={{ label: t('common:signIn'), onPress: () => router.navigate('/sign-in') }}
         />
       )}
       <RestoreProgress />

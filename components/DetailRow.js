@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { HEIGHTS, SPACING } from '../constants/layout.js';
-import { Icon } from './Icon.js';
+import { Chevron } from './Chevron.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
@@ -15,7 +15,7 @@ export function DetailRow({ label, value, isMonospace, onPress }) {
       <Text align="right" isMonospace={isMonospace} selectable={!onPress} style={styles.value}>
         {value}
       </Text>
-      {onPress && <Icon name="chevron-forward" size={17} color="secondary" />}
+      {onPress && <Chevron />}
     </Container>
   );
 }

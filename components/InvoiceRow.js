@@ -29,7 +29,7 @@ export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today }) {
   const fallbackDetail = storeName ? number : t(`sources.${invoice.source}`);
 
   return (
-    <Touchable onPress={() => router.push(`/invoice/${invoice.id}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(`/invoice/${invoice.id}`)} style={styles.row}>
       <IconTile {...CATEGORY_STYLES[category ?? 'other']} />
       <View style={styles.lines}>
         <Row gap={SPACING.sm}>

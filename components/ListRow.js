@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { HEIGHTS, SPACING } from '../constants/layout.js';
+import { Chevron } from './Chevron.js';
 import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Text } from './Text.js';
@@ -52,7 +53,7 @@ export function ListRow({
         </Text>
       )}
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={17} color="secondary" />}
+      {hasChevron && <Chevron />}
     </>
   );
 

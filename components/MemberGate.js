@@ -23,7 +23,11 @@ export function MemberGate({ title, isTab, intro, benefits = [], isUsableOffline
   if (isMember && (hasToken || isUsableOffline)) return children;
 
   return (
-    <Screen title={title} isTab={isTab} footer={<Button label={t('signIn')} onPress={() => router.push('/sign-in')} />}>
+    <Screen
+      title={title}
+      isTab={isTab}
+      footer={<Button label={t('signIn')} onPress={() => router.navigate('/sign-in')} />}
+    >
       <EmptyState {...intro} message={isMember ? t('signInAgain') : intro.message} />
       <ListGroup>
         {benefits.map((benefit) => (

@@ -13,12 +13,12 @@ export function AccountCard() {
 
   if (!user) {
     return (
-      <ProfileCard title={t('guest.title')} caption={t('guest.caption')} onPress={() => router.push('/sign-in')} />
+      <ProfileCard title={t('guest.title')} caption={t('guest.caption')} onPress={() => router.navigate('/sign-in')} />
     );
   }
   return (
     <>
-      <ProfileCard title={user.displayName} caption={syncCaption} onPress={() => router.push('/account')} />
+      <ProfileCard title={user.displayName} caption={syncCaption} onPress={() => router.navigate('/account')} />
       <ExpiredSessionBanner />
     </>
   );

@@ -35,7 +35,7 @@ function MemberAccount() {
         <Banner
           icon="phone-portrait-outline"
           message={t('guestInvoices.banner', { count: guestInvoiceCount })}
-          action={{ label: t('guestInvoices.open'), onPress: () => router.push('/guest-invoices') }}
+          action={{ label: t('guestInvoices.open'), onPress: () => router.navigate('/guest-invoices') }}
         />
       )}
       <SectionHeader title={t('sections.profile')} />
@@ -44,7 +44,7 @@ function MemberAccount() {
         <ListRow
           icon="lock-closed-outline"
           title={t('changePassword.title')}
-          onPress={() => router.push('/change-password')}
+          onPress={() => router.navigate('/change-password')}
         />
         <ListRow icon="calendar-outline" title={t('joinDate')} value={joinDate} />
       </ListGroup>
@@ -53,7 +53,7 @@ function MemberAccount() {
           isDestructive
           icon="trash-outline"
           title={t('deletion.member.title')}
-          onPress={() => router.push('/delete-data')}
+          onPress={() => router.navigate('/delete-data')}
         />
       </ListGroup>
       <RenameSheet isVisible={isRenaming} displayName={user.displayName} onClose={() => setIsRenaming(false)} />

@@ -7,6 +7,6 @@ import { selectIsSessionExpired } from '../../store/session/slice.js';
 export function ExpiredSessionBanner() {
   const { t } = useTranslation();
   const isExpired = useSelector(selectIsSessionExpired);
-  const action = { label: t('signIn'), onPress: () => router.push('/sign-in') };
+  const action = { label: t('signIn'), onPress: () => router.navigate('/sign-in') };
   return isExpired ? <Banner tone="orange" icon="key-outline" message={t('signInAgain')} action={action} /> : null;
 }

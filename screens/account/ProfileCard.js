@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
+import { Chevron } from '../../components/Chevron.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { RADII, SPACING } from '../../constants/layout.js';
@@ -20,7 +21,7 @@ export function ProfileCard({ title, caption, onPress }) {
           {caption}
         </Text>
       </View>
-      {onPress && <Icon name="chevron-forward" size={17} color="secondary" />}
+      {onPress && <Chevron />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { userChangesSchema } from '../../domain/accounts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { updateUser } from '../../store/session/thunks.js';
@@ -15,6 +15,7 @@ function RenameForm({ displayName, onSaved }) {
     defaultValues: { displayName },
     onSubmit: (changes) => dispatch(updateUser(changes)).then(onSaved),
   });
+  useSheetDiscardGuard(form.control);
 
   return (
     <>
@@ -27,8 +28,8 @@ function RenameForm({ displayName, onSaved }) {
 export function RenameSheet({ isVisible, displayName, onClose }) {
   const { t } = useTranslation('account');
   return (
-    <BottomSheet isForm isVisible={isVisible} title={t('rename')} onClose={onClose}>
+    <FormSheet isVisible={isVisible} title={t('rename')} onClose={onClose}>
       <RenameForm displayName={displayName} onSaved={onClose} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { InvoiceFields } from '../../components/InvoiceFields.js';
 import { createInvoiceFormSchema, getInvoiceFormValues } from '../../domain/invoiceForm.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
@@ -18,6 +18,7 @@ function CorrectionForm({ invoice, onCorrected }) {
       onCorrected(await dispatch(correctInvoice(invoice.id, { number, date, periodId, amount })));
     },
   });
+  useSheetDiscardGuard(form.control);
 
   return (
     <>
@@ -30,8 +31,8 @@ function CorrectionForm({ invoice, onCorrected }) {
 export function CorrectionSheet({ isVisible, onClose, ...formProps }) {
   const { t } = useTranslation('invoice');
   return (
-    <BottomSheet isForm isVisible={isVisible} title={t('correction.title')} onClose={onClose}>
+    <FormSheet isVisible={isVisible} title={t('correction.title')} onClose={onClose}>
       <CorrectionForm {...formProps} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
 import { FormField } from '../../components/FormField.js';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { storeNameSchema } from '../../domain/invoices/schema.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 
@@ -18,6 +18,7 @@ function StoreNameForm({ storeName, sellerId, onSave, onClose }) {
       onClose();
     },
   });
+  useSheetDiscardGuard(control);
 
   return (
     <>
@@ -37,8 +38,8 @@ function StoreNameForm({ storeName, sellerId, onSave, onClose }) {
 export function StoreNameSheet({ isVisible, ...formProps }) {
   const { t } = useTranslation('invoice');
   return (
-    <BottomSheet isForm isVisible={isVisible} title={t('nameStore')} onClose={formProps.onClose}>
+    <FormSheet isVisible={isVisible} title={t('nameStore')} onClose={formProps.onClose}>
       <StoreNameForm {...formProps} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

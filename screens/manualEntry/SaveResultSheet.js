@@ -15,7 +15,7 @@ export function SaveResultSheet({ invoice: savedInvoice, isDuplicate, onClose })
 
   function openInvoice() {
     onClose();
-    router.push(`/invoice/${invoice.id}`);
+    router.navigate(`/invoice/${invoice.id}`);
   }
 
   return (

@@ -26,16 +26,16 @@ export function MeScreen() {
       <PreferenceGroup isMember={isMember} />
       <SectionHeader title={t('dataAndTerms')} />
       <ListGroup>
-        <ListRow icon="document-attach-outline" title={t('importFile')} onPress={() => router.push('/import')} />
+        <ListRow icon="document-attach-outline" title={t('importFile')} onPress={() => router.navigate('/import')} />
         <ListRow
           icon="information-circle-outline"
           title={t('disclaimer.title')}
-          onPress={() => router.push('/disclaimer')}
+          onPress={() => router.navigate('/disclaimer')}
         />
         <ListRow
           icon="trash-outline"
           title={isMember ? t('requestDeletion') : t('eraseDevice')}
-          onPress={() => router.push('/delete-data')}
+          onPress={() => router.navigate('/delete-data')}
         />
         {isMember && <SignOutRow />}
       </ListGroup>

@@ -50,10 +50,10 @@ export function PreferenceGroup({ isMember }) {
       />
       <PickerRow icon="contrast-outline" settingName="colorScheme" values={['system', 'light', 'dark']} />
       {isMember && (
-        <ListRow icon="color-palette-outline" title={t('colorTheme')} onPress={() => router.push('/themes')} />
+        <ListRow icon="color-palette-outline" title={t('colorTheme')} onPress={() => router.navigate('/themes')} />
       )}
       <PickerRow icon="language-outline" settingName="language" values={['system', 'zh-TW', 'en']} />
-      {isMember && <ListRow icon="grid-outline" title={t('widgets')} onPress={() => router.push('/widgets')} />}
+      {isMember && <ListRow icon="grid-outline" title={t('widgets')} onPress={() => router.navigate('/widgets')} />}
     </ListGroup>
   );
 }

@@ -18,7 +18,7 @@ export function Shortcuts() {
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ route, labelKey, icon, tone }) => (
-        <Card key={route} onPress={() => router.push(route)} style={styles.shortcut}>
+        <Card key={route} onPress={() => router.navigate(route)} style={styles.shortcut}>
           <IconTile icon={icon} tone={tone} />
           <Text variant="caption" weight="500" align="center" maxFontSizeMultiplier={1.2}>
             {t(labelKey)}

@@ -15,7 +15,7 @@ export function NotificationsButton() {
         icon="notifications-outline"
         variant="outlined"
         label={unreadCount > 0 ? t('titleWithUnread', { unreadCount }) : t('title')}
-        onPress={() => router.push('/notifications')}
+        onPress={() => router.navigate('/notifications')}
       />
       {unreadCount > 0 && <UnreadDot style={styles.dot} />}
     </View>

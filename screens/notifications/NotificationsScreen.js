@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListGroupItem } from '../../components/ListGroup.js';
 import { MemberGate } from '../../components/MemberGate.js';
+import { openRoute } from '../../components/navigation.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { PullToRefresh } from '../../components/PullToRefresh.js';
 import { QueryContent } from '../../components/QueryContent.js';
@@ -28,9 +28,7 @@ function NotificationList({ notifications, unreadIds, onRefresh }) {
 
   function openSubject(notification, url) {
     if (!notification.read) markRead([notification.id]);
-    // The tabs are below this screen in the stack: navigating to one would push a second copy of them.
-    if (url === '/') router.dismissTo(url);
-    else router.navigate(url);
+    openRoute(url);
   }
 
   return (

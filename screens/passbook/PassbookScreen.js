@@ -24,21 +24,21 @@ export function PassbookScreen() {
         variant="outlined"
         icon="trophy-outline"
         label={t('prizes:numbers.title')}
-        onPress={() => router.push('/winning-numbers')}
+        onPress={() => router.navigate('/winning-numbers')}
       />
       {hasInvoices && (
         <IconButton
           variant="outlined"
           icon="pie-chart-outline"
           label={t('analysis')}
-          onPress={() => router.push('/analysis')}
+          onPress={() => router.navigate('/analysis')}
         />
       )}
       <IconButton
         variant="filled"
         icon="add"
         label={t('manualEntry:title')}
-        onPress={() => router.push('/manual-entry')}
+        onPress={() => router.navigate('/manual-entry')}
       />
     </>
   );

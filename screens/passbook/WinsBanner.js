@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
 import { CardHeading } from '../../components/CardHeading.js';
-import { Icon } from '../../components/Icon.js';
+import { Chevron } from '../../components/Chevron.js';
 import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
 import { sumPrizes } from '../../domain/claims.js';
@@ -11,7 +11,7 @@ import { useWins } from '../../hooks/useWins.js';
 import { usePrizeTexts } from '../prizes/usePrizeTexts.js';
 
 function openWins() {
-  router.push('/wins');
+  router.navigate('/wins');
 }
 
 export function WinsBanner() {
@@ -35,7 +35,7 @@ export function WinsBanner() {
         tone="prize"
         title={t('winsToClaim', { count: unclaimedWins.length, amount: formatMoney(sumPrizes(unclaimedWins)) })}
         subtitle={describeDeadline(unclaimedWins[0].claim)}
-        trailing={<Icon name="chevron-forward" size={17} color="secondary" />}
+        trailing={<Chevron />}
       />
     </Card>
   );

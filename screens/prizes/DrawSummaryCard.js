@@ -31,7 +31,7 @@ export function DrawSummaryCard() {
 
   function openWins() {
     dismissSummary();
-    router.push('/wins');
+    router.navigate('/wins');
   }
 
   return (

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CardHeading } from '../../components/CardHeading.js';
-import { Icon } from '../../components/Icon.js';
+import { Chevron } from '../../components/Chevron.js';
 import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/layout.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -23,14 +23,14 @@ export function UnclaimedWinCard({ invoice, claim }) {
 
   return (
     <Card style={{ padding: SPACING.lg }}>
-      <Touchable hitSlop={SPACING.sm} onPress={() => router.push(`/invoice/${invoice.id}`)}>
+      <Touchable hitSlop={SPACING.sm} onPress={() => router.navigate(`/invoice/${invoice.id}`)}>
         <CardHeading
           icon="trophy"
           tone="prize"
           titleVariant="title"
           title={describePrize(invoice)}
           subtitle={compact([formatInvoiceNumber(invoice.number), storeName]).join(' · ')}
-          trailing={<Icon name="chevron-forward" size={17} color="secondary" />}
+          trailing={<Chevron />}
         />
       </Touchable>
       <ClaimGuide invoice={invoice} claim={claim} />

@@ -50,7 +50,7 @@ export function WinningNumbersScreen() {
         <IconButton
           icon="keypad-outline"
           label={t('manualEntry:modes.check')}
-          onPress={() => router.push('/manual-entry?mode=check')}
+          onPress={() => router.navigate('/manual-entry?mode=check')}
         />
       }
       onRefresh={() => dispatch(refreshDraws())}

@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
+import { useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { InvoiceFields } from '../../components/InvoiceFields.js';
 import { Text } from '../../components/Text.js';
 import { createInvoiceFormSchema, getInvoiceFormValues } from '../../domain/invoiceForm.js';
@@ -8,7 +8,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToday } from '../../hooks/useToday.js';
 
 /** Lets the user check and correct a recognized `draft`, whose number may lack its letters. */
-export function ConfirmationForm({ draft, onDirtyChange, onSubmit }) {
+export function ConfirmationForm({ draft, onSubmit }) {
   const { t } = useTranslation('scan');
   const letters = draft.number.slice(0, -8);
   const form = useSchemaForm({
@@ -16,12 +16,7 @@ export function ConfirmationForm({ draft, onDirtyChange, onSubmit }) {
     defaultValues: { ...getInvoiceFormValues(draft), letters, digits: draft.number.slice(-8) },
     onSubmit: (values) => onSubmit({ ...draft, ...values }),
   });
-  const { isDirty } = form.formState;
-
-  useEffect(() => {
-    onDirtyChange(isDirty);
-    return () => onDirtyChange(false);
-  }, [isDirty, onDirtyChange]);
+  useSheetDiscardGuard(form.control);
 
   return (
     <>

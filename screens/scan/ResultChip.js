@@ -23,7 +23,7 @@ const ICONS = {
 };
 
 function openInvoice({ id }) {
-  router.push(`/invoice/${id}`);
+  router.navigate(`/invoice/${id}`);
 }
 
 /** A prize outranks "already saved", which outranks every other outcome. */

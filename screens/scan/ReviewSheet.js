@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { FormSheet } from '../../components/FormSheet.js';
 import { FIXED_COLORS } from '../../constants/colors.js';
 import { RADII } from '../../constants/layout.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { ConfirmationForm } from './ConfirmationForm.js';
 import { SimilarInvoiceChoice } from './SimilarInvoiceChoice.js';
 import { UnreadablePhotoOptions } from './UnreadablePhotoOptions.js';
@@ -17,69 +16,49 @@ import { UnreadablePhotoOptions } from './UnreadablePhotoOptions.js';
  */
 export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview }, onConfirm, onSave }) {
   const { t } = useTranslation('scan');
-  const [isDirty, setIsDirty] = useState(false);
-  const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
-  if (reviews.length === 0) return null;
-
   const [review, ...laterReviews] = reviews;
+  const skipReview = useDoubleTapGuard(() => removeReview(review));
+  const submitDraft = useDoubleTapGuard((onSubmit, finalDraft) => {
+    removeReview(review);
+    onSubmit(finalDraft);
+  });
+  if (!review) return null;
+
   const { key, type, draft, photo, similarInvoice } = review;
   const title = t(`review.${type}.title`);
 
-  function closeReview() {
-    setIsDiscardDialogVisible(false);
-    removeReview(review);
-  }
-
-  function submitDraft(onSubmit, finalDraft) {
-    closeReview();
-    onSubmit(finalDraft);
-  }
-
   return (
-    <>
-      <BottomSheet
-        isForm
-        isVisible
-        title={laterReviews.length > 0 ? t('review.titleWithQueue', { title, count: laterReviews.length }) : title}
-        onClose={isDirty ? () => setIsDiscardDialogVisible(true) : closeReview}
-      >
-        {photo?.uri && (
-          <Image source={{ uri: photo.uri }} alt={t('review.photo')} resizeMode="contain" style={styles.photo} />
-        )}
-        {type === 'uncertain' && (
-          <ConfirmationForm
-            key={key}
-            draft={draft}
-            onDirtyChange={setIsDirty}
-            onSubmit={(confirmedDraft) => submitDraft(onConfirm, confirmedDraft)}
-          />
-        )}
-        {type === 'similar' && (
-          <SimilarInvoiceChoice
-            draft={draft}
-            similarInvoice={similarInvoice}
-            onChoose={(number) => submitDraft(onSave, { ...draft, number })}
-          />
-        )}
-        {type === 'unreadable' && (
-          <UnreadablePhotoOptions
-            key={key}
-            photo={photo}
-            onRecognized={(serverDraft) => updateReview(review, { type: 'uncertain', draft: serverDraft })}
-            onClose={closeReview}
-          />
-        )}
-      </BottomSheet>
-      <ConfirmDialog
-        isVisible={isDiscardDialogVisible}
-        title={t('common:discard.title')}
-        message={t('common:discard.message')}
-        confirmLabel={t('common:discard.confirm')}
-        cancelLabel={t('common:discard.cancel')}
-        onConfirm={closeReview}
-        onCancel={() => setIsDiscardDialogVisible(false)}
-      />
-    </>
+    <FormSheet
+      isVisible
+      title={laterReviews.length > 0 ? t('review.titleWithQueue', { title, count: laterReviews.length }) : title}
+      onClose={skipReview}
+    >
+      {photo?.uri && (
+        <Image source={{ uri: photo.uri }} alt={t('review.photo')} resizeMode="contain" style={styles.photo} />
+      )}
+      {type === 'uncertain' && (
+        <ConfirmationForm
+          key={key}
+          draft={draft}
+          onSubmit={(confirmedDraft) => submitDraft(onConfirm, confirmedDraft)}
+        />
+      )}
+      {type === 'similar' && (
+        <SimilarInvoiceChoice
+          draft={draft}
+          similarInvoice={similarInvoice}
+          onChoose={(number) => submitDraft(onSave, { ...draft, number })}
+        />
+      )}
+      {type === 'unreadable' && (
+        <UnreadablePhotoOptions
+          key={key}
+          photo={photo}
+          onRecognized={(serverDraft) => updateReview(review, { type: 'uncertain', draft: serverDraft })}
+          onClose={skipReview}
+        />
+      )}
+    </FormSheet>
   );
 }
 

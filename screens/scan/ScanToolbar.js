@@ -16,7 +16,7 @@ function Tally({ results }) {
   const { invoiceCount, prizeTotal } = computeTally(results);
   const hasPrize = prizeTotal > 0;
   return (
-    <GlassSurface style={styles.tally} onPress={hasPrize ? () => router.push('/wins') : undefined}>
+    <GlassSurface style={styles.tally} onPress={hasPrize ? () => router.navigate('/wins') : undefined}>
       <Text variant="section" isNumeric>
         {t('tally.count', { count: invoiceCount })}
       </Text>
@@ -40,7 +40,7 @@ export function ScanToolbar({ results, cameraState, isReadingPhotos, onChoosePho
         variant="glass"
         icon="keypad-outline"
         label={t('checkByKeypad')}
-        onPress={() => router.push('/manual-entry?mode=check')}
+        onPress={() => router.navigate('/manual-entry?mode=check')}
       />
       <IconButton
         variant="glass"

@@ -21,7 +21,7 @@ export function ScanWithoutCamera({ cameraState, isReadingPhotos, onChoosePhotos
     <Screen isTab title={t('common:tabs.scan')} actions={photoButton}>
       {children}
       <CameraUnavailable cameraState={cameraState} subject="receipt">
-        <Button variant="secondary" label={t('manualEntry')} onPress={() => router.push('/manual-entry')} />
+        <Button variant="secondary" label={t('manualEntry')} onPress={() => router.navigate('/manual-entry')} />
       </CameraUnavailable>
     </Screen>
   );

@@ -42,7 +42,7 @@ export function UnreadablePhotoOptions({ photo, onRecognized, onClose }) {
 
   function openManualEntry() {
     onClose();
-    router.push('/manual-entry');
+    router.navigate('/manual-entry');
   }
 
   return (
