@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeCode, normalizeText } from './text.js';
+import { createCodeSchema, createEmailSchema } from './inputSchemas.js';
 
 export const RESET_CODE_LENGTH = 6;
 export const RESET_CODE_LIFETIME_MINUTES = 15;
@@ -9,12 +9,7 @@ const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_DISPLAY_NAME_LENGTH = 40;
 
-const emailSchema = z
-  .string('EMAIL_INVALID')
-  // A Chinese keyboard types "。" for the full stop, and NFKC leaves it unchanged.
-  .overwrite((text) => normalizeText(text).replaceAll('。', '.').toLowerCase())
-  .max(MAX_EMAIL_LENGTH, { error: 'EMAIL_INVALID', abort: true })
-  .regex(z.regexes.email, 'EMAIL_INVALID');
+const emailSchema = createEmailSchema(MAX_EMAIL_LENGTH, 'EMAIL_INVALID');
 
 const currentPasswordSchema = z
   .string('PASSWORD_REQUIRED')
@@ -32,10 +27,7 @@ const displayNameSchema = z
   .min(1, 'DISPLAY_NAME_REQUIRED')
   .max(MAX_DISPLAY_NAME_LENGTH, 'DISPLAY_NAME_TOO_LONG');
 
-const resetCodeSchema = z
-  .string('RESET_CODE_MALFORMED')
-  .overwrite(normalizeCode)
-  .regex(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), 'RESET_CODE_MALFORMED');
+const resetCodeSchema = createCodeSchema(new RegExp(`^\\d{${RESET_CODE_LENGTH}}$`), 'RESET_CODE_MALFORMED');
 
 export const registrationSchema = z.object({
   displayName: displayNameSchema,

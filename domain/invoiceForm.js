@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_AMOUNT, parseAmount } from './amounts.js';
 import { parseDate } from './dates.js';
+import { createCodeSchema } from './inputSchemas.js';
 import { noteSchema, storeNameSchema } from './invoices/schema.js';
 import { getPeriodId } from './periods.js';
 import { normalizeCode } from './text.js';
@@ -32,14 +33,8 @@ export function createInvoiceFormSchema(today) {
 
   return z
     .object({
-      letters: z
-        .string()
-        .overwrite(normalizeCode)
-        .regex(/^[A-Z]{2}$/, 'INVOICE_LETTERS_INVALID'),
-      digits: z
-        .string()
-        .overwrite(normalizeCode)
-        .regex(/^\d{8}$/, 'INVOICE_DIGITS_INVALID'),
+      letters: createCodeSchema(/^[A-Z]{2}$/, 'INVOICE_LETTERS_INVALID'),
+      digits: createCodeSchema(/^\d{8}$/, 'INVOICE_DIGITS_INVALID'),
       date: dateSchema,
       periodId: z.string().nullable(),
       amount: amountSchema,

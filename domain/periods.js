@@ -17,6 +17,11 @@ export function getPeriodId(date) {
   return buildPeriodId(Number(date.slice(0, 4)) - ROC_YEAR_OFFSET, Number(date.slice(5, 7)));
 }
 
+/** Returns the period of an invoice, or of a draft, which may have only a date. */
+export function getInvoicePeriodId({ periodId, date }) {
+  return periodId ?? getPeriodId(date);
+}
+
 export function getPeriodMonthKeys(periodId) {
   const year = Number(periodId.slice(0, 3)) + ROC_YEAR_OFFSET;
   return [`${year}-${periodId.slice(3, 5)}`, `${year}-${periodId.slice(6, 8)}`];

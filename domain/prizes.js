@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import { getDrawDate } from './periods.js';
+import { getDrawDate, getInvoicePeriodId } from './periods.js';
 
 /** `digitCount` is the number of trailing characters of the invoice number that must match. */
 export const PRIZE_TIERS = {
@@ -42,6 +42,11 @@ function findDrawnTier(invoiceNumber, { special, grand, first, extraSixth }) {
   );
 }
 
+/** Returns the status of a period's invoices while its numbers are not available: `pending` or `unchecked`. */
+export function getStatusWithoutNumbers(periodId, today) {
+  return today > getDrawDate(periodId) ? 'unchecked' : 'pending';
+}
+
 function buildResultWithoutPrize(prizeStatus) {
   return { prizeStatus, prizeTier: null, prizeAmount: 0 };
 }
@@ -49,21 +54,22 @@ function buildResultWithoutPrize(prizeStatus) {
 /**
  * Returns the highest prize of an invoice as `{ prizeStatus, prizeTier, prizeAmount }`.
  *
- * @param invoice `{ number, periodId, cloudPrizeTier }`; `cloudPrizeTier` is a cloud-exclusive win found by the server.
+ * @param invoice An invoice or a draft. Its `cloudPrizeTier` is a cloud-exclusive win found by the server.
  * @param drawPeriod The winning numbers of the invoice's period, or undefined when they are not available.
  * @param today Distinguishes `unchecked` (draw date passed) from `pending` when `drawPeriod` is not available.
  */
 export function checkPrize(invoice, drawPeriod, today) {
   if (isMaskedNumber(invoice.number)) return buildResultWithoutPrize('unchecked');
 
-  const hasNumbers = Boolean(drawPeriod) && drawPeriod.id === invoice.periodId;
+  const periodId = getInvoicePeriodId(invoice);
+  const hasNumbers = drawPeriod?.id === periodId;
   const drawnTier = hasNumbers ? findDrawnTier(invoice.number, drawPeriod) : undefined;
   if (drawnTier || invoice.cloudPrizeTier) {
     const prizeTier = maxBy([drawnTier, invoice.cloudPrizeTier].filter(Boolean), (tier) => PRIZE_TIERS[tier].amount);
     return { prizeStatus: 'win', prizeTier, prizeAmount: PRIZE_TIERS[prizeTier].amount };
   }
   if (hasNumbers) return buildResultWithoutPrize('noWin');
-  return buildResultWithoutPrize(today > getDrawDate(invoice.periodId) ? 'unchecked' : 'pending');
+  return buildResultWithoutPrize(getStatusWithoutNumbers(periodId, today));
 }
 
 /** Lists the winning numbers that end with the 3 digits `lastDigits`, as `{ tier, winningNumber }`. */

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useToast } from './useToast.js';
 
@@ -9,8 +10,10 @@ import { useToast } from './useToast.js';
 export function useSchemaForm({ schema, defaultValues, onSubmit, fieldsByErrorCode = {} }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { showError } = useToast();
+  // A second Enter can arrive before `isSubmitting` has rendered.
+  const isSubmittingRef = useRef(false);
 
-  const submit = form.handleSubmit(async (values) => {
+  async function submitValues(values) {
     try {
       await onSubmit(values);
     } catch (error) {
@@ -18,7 +21,17 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, fieldsByErrorCo
       form.setError(fieldName ?? 'root', { message: error.code });
       if (!fieldName) showError(error);
     }
-  });
+  }
 
-  return { ...form, submit: () => submit(), isSubmitting: form.formState.isSubmitting };
+  async function submit() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(submitValues)();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
+
+  return { ...form, submit, isSubmitting: form.formState.isSubmitting };
 }

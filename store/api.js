@@ -1,6 +1,7 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { toApiError } from '../services/api/toApiError.js';
-import { selectToken, sessionExpired } from './session/slice.js';
+import { createCodedError } from './createCodedError.js';
+import { selectToken, selectUser, sessionExpired } from './session/slice.js';
 
 /**
  * Sends an axios request `config` with the session's token.
@@ -23,11 +24,18 @@ export function sendRequest(config) {
   };
 }
 
-/** Resolves to the response body of the axios request `config`, or rejects with its `{ status, code, message }`. */
+/**
+ * Resolves to the response body of the axios request `config`, or rejects with its `{ status, code, message }`.
+ * It also rejects when the member has signed out meanwhile, so that no caller stores the body under the next account.
+ */
 export function requestData(config) {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const userId = selectUser(getState())?.id;
     const { data, error } = await dispatch(sendRequest(config));
     if (error) throw Object.assign(new Error(error.message), error);
+    if (userId && userId !== selectUser(getState())?.id) {
+      throw createCodedError('UNAUTHORIZED', `The session ended during the request to "${config.url}"`);
+    }
     return data;
   };
 }

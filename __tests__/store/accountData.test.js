@@ -1,11 +1,12 @@
 import { noop, range } from 'es-toolkit';
 import { GUEST_ACCOUNT_ID } from '../../store/account/slice.js';
 import { adoptGuestData, countGuestInvoices, eraseAccountData, openAccount } from '../../store/account/thunks.js';
+import { storeDraws } from '../../store/draws/thunks.js';
 import { editInvoice, importInvoices, saveInvoice } from '../../store/invoices/thunks.js';
 import { selectRecords } from '../../store/records/slice.js';
 import { saveRecords } from '../../store/records/thunks.js';
 import { selectSyncState } from '../../store/sync/slice.js';
-import { buildDraft, listNumbers, openTestStore } from '../support/testStore.js';
+import { buildDraft, listNumbers, openTestStore, TEST_DRAW } from '../support/testStore.js';
 
 const MEMBER_ID = 'member-1';
 const GUEST_NUMBERS = ['AB12345678', 'CD00000000'];
@@ -64,6 +65,17 @@ describe('adoptGuestData', () => {
     await store.dispatch(adoptGuestData());
 
     expect((await store.readAllInvoices())[0].note).toBe('member');
+  });
+
+  test('moves a win whose month is unreadable', async () => {
+    await store.dispatch(openAccount(GUEST_ACCOUNT_ID));
+    await store.dispatch(storeDraws([TEST_DRAW]));
+    await store.corruptShard('invoices-2026-10');
+    await store.dispatch(openAccount(MEMBER_ID));
+
+    await store.dispatch(adoptGuestData());
+
+    expect(listNumbers(await store.readWins())).toEqual(['AB12345678']);
   });
 
   test.each(range(11))('loses nothing when it is killed after %i writes and repeated', async (writeCount) => {

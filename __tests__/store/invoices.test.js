@@ -11,6 +11,8 @@ import {
 } from '../../store/invoices/thunks.js';
 import { buildDraft, listNumbers, openTestStore, TEST_DRAW } from '../support/testStore.js';
 
+const CLAIMED_AT = '2026-12-10T00:00:00.000Z';
+
 let store;
 let invoice;
 
@@ -99,11 +101,9 @@ describe('a deleted invoice', () => {
 });
 
 test('editInvoice updates the copy in the wins', async () => {
-  const claimedAt = '2026-12-10T00:00:00.000Z';
+  await store.dispatch(editInvoice(invoice.id, { claimedAt: CLAIMED_AT }));
 
-  await store.dispatch(editInvoice(invoice.id, { claimedAt }));
-
-  expect(await store.readWins()).toMatchObject([{ claimedAt }]);
+  expect(await store.readWins()).toMatchObject([{ claimedAt: CLAIMED_AT }]);
 });
 
 describe('correctInvoice', () => {
@@ -127,6 +127,17 @@ describe('correctInvoice', () => {
     expect(await store.readAllInvoices()).toMatchObject([{ periodId: '11507-08' }]);
   });
 
+  test.each([
+    ['AD12345678', CLAIMED_AT],
+    ['AB33333678', null],
+  ])('after a claimed win is corrected to %s, claimedAt is %s', async (number, expectedClaimedAt) => {
+    await store.dispatch(editInvoice(invoice.id, { claimedAt: CLAIMED_AT }));
+
+    await store.dispatch(correctInvoice(invoice.id, buildDraft({ number })));
+
+    expect(await store.readWins()).toMatchObject([{ number, claimedAt: expectedClaimedAt }]);
+  });
+
   test('reports a corrected number that is already stored', async () => {
     await store.dispatch(saveInvoice(buildDraft({ number: 'AB12345670' })));
 
@@ -147,6 +158,16 @@ describe('importInvoices', () => {
       duplicateCount: 1,
       invalidDrafts: [invalidDraft],
     });
+  });
+
+  test.each([
+    ['an item name', { items: [{ name: '茶'.repeat(501) }] }],
+    ['an item list', { items: Array(1000).fill({ name: '茶' }) }],
+    ['a carrier name', { carrierName: '卡'.repeat(101) }],
+  ])('adds an invoice with %s above the limit', async (_description, fields) => {
+    const result = await store.dispatch(importInvoices([buildDraft({ number: 'CD00000000', ...fields })]));
+
+    expect(result.addedCount).toBe(1);
   });
 
   test('writes nothing the second time', async () => {

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { DEMO_PASSWORD } from '../../dev/demo/credentials.js';
 import { createFakeSecureStore } from '../../dev/fakes/secureStore.js';
 import { createFakeStorage } from '../../dev/fakes/storage.js';
@@ -6,6 +6,8 @@ import { createApiClient } from '../../services/api/client.js';
 import { getVerifyCodeKey } from '../../services/secureKeys.js';
 import { createAppStore } from '../../store/createAppStore.js';
 import { readMonthInvoices, saveInvoice } from '../../store/invoices/thunks.js';
+import { prizeAccountApi } from '../../store/prizeAccount/api.js';
+import { savePrizeAccount } from '../../store/prizeAccount/thunks.js';
 import { signIn } from '../../store/session/credentials.js';
 import { selectIsSessionExpired, selectToken, selectUser, sessionEnded } from '../../store/session/slice.js';
 import {
@@ -118,6 +120,17 @@ test('deleteAccount erases unsent changes too', async () => {
   await store.dispatch(deleteAccount());
 
   expect(await services.storage.getAllKeys()).not.toContainEqual(expect.stringContaining(member.user.id));
+});
+
+test('a response that arrives after a sign-out is not cached for the next account', async () => {
+  services.api.interceptors.response.use(async (response) => {
+    if (response.config.url === '/prize-account') await store.dispatch(signOut());
+    return response;
+  });
+
+  await store.dispatch(savePrizeAccount({ bankCode: '004', accountNumber: '123456789' })).catch(noop);
+
+  expect(prizeAccountApi.endpoints.getPrizeAccount.select()(store.getState()).data).toBeUndefined();
 });
 
 test('refreshUser ignores a response that arrives after the session has ended', async () => {

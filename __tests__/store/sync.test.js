@@ -108,6 +108,30 @@ test('a corrected number replaces the old one on another device', async () => {
   expect(listNumbers(await otherDevice.store.readAllInvoices())).toEqual(['AB12345670']);
 });
 
+test('an uploaded void invoice does not void its replacement on the server', async () => {
+  const replacement = buildDraft({ number: 'CD12345002', sellerId: '22555003', source: 'carrier' });
+  await device.dispatch(importInvoices([replacement]));
+  await device.dispatch(syncNow());
+
+  await device.dispatch(importInvoices([{ ...replacement, number: 'CD12345***', isVoid: true }, replacement]));
+  await device.dispatch(syncNow());
+
+  expect(listNumbers((await device.store.readAllInvoices()).filter(({ isVoid }) => isVoid))).toEqual(['CD12345***']);
+});
+
+// The acknowledgement and the downloaded page are one transaction each.
+test.each(range(5))('a sync that is killed after %i writes is completed on the next launch', async (writeCount) => {
+  await member.post('/sync', { invoices: [buildDraft({ number: 'CD00000000', date: '2026-08-05' })] });
+  device.store.storage.failWritesAfter(writeCount);
+  await device.dispatch(syncNow());
+
+  await device.restart();
+  await device.dispatch(syncNow());
+
+  expect(listNumbers(await device.store.readAllInvoices())).toEqual(['AB12345678', 'CD00000000']);
+  expect(getSyncState()).toMatchObject({ status: 'synced', pendingCount: 0 });
+});
+
 describe.each([
   ['sellerPreferences', { id: '11111111', storeName: '巷口', category: 'drinks' }],
   ['preferences', { id: 'defaultLoveCode', value: { code: '000', orgName: '基金會' } }],

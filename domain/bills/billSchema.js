@@ -4,8 +4,8 @@ import { MAX_AMOUNT, parseAmount } from '../amounts.js';
 import { bankAccountSchema } from '../bankAccounts.js';
 import { parseDate } from '../dates.js';
 import { COUNTIES } from '../districts/districts.js';
+import { createCodeSchema, createPhoneNumberSchema } from '../inputSchemas.js';
 import { createTextSchema } from '../sync/fields.js';
-import { normalizeCode } from '../text.js';
 import { parseBillBarcodes, parseBillSegment, SEGMENT_COUNT } from './billBarcodes.js';
 
 /** What the user types for each bill type, besides the amount. A scanned bill's barcodes replace these fields. */
@@ -26,23 +26,13 @@ export const FIELD_OPTIONS = {
   countyCode: COUNTIES.map(({ code }) => code),
 };
 
-function createCodeSchema(pattern, errorCode, normalize = normalizeCode) {
-  return z.string(errorCode).overwrite(normalize).regex(pattern, errorCode);
-}
-
-function normalizePhoneNumber(text) {
-  return normalizeCode(text)
-    .replace(/[()]/g, '')
-    .replace(/^\+?8860?/, '0');
-}
-
 const FIELD_SCHEMAS = {
   schoolName: createTextSchema(60, 'BILL_SCHOOL_INVALID').trim().min(1, 'BILL_SCHOOL_INVALID'),
   issuerCode: bankAccountSchema.shape.bankCode,
   operator: z.enum(FIELD_OPTIONS.operator, 'BILL_OPTION_REQUIRED'),
   waterCompany: z.enum(FIELD_OPTIONS.waterCompany, 'BILL_OPTION_REQUIRED'),
   countyCode: z.enum(FIELD_OPTIONS.countyCode, 'BILL_OPTION_REQUIRED'),
-  phoneNumber: createCodeSchema(/^0\d{8,9}$/, 'BILL_PHONE_INVALID', normalizePhoneNumber),
+  phoneNumber: createPhoneNumberSchema('BILL_PHONE_INVALID'),
   waterNumber: createCodeSchema(/^[0-9A-Z]{8,11}$/, 'BILL_WATER_NUMBER_INVALID'),
   plateNumber: createCodeSchema(/^[0-9A-Z]{4,7}$/, 'BILL_PLATE_INVALID'),
   reference: createCodeSchema(/^[0-9A-Z]{8,20}$/, 'BILL_REFERENCE_INVALID'),

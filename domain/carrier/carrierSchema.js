@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import { createCodeSchema, createEmailSchema, createPhoneNumberSchema } from '../inputSchemas.js';
 import { createTextSchema } from '../sync/fields.js';
 import { normalizeCode, normalizeText } from '../text.js';
 import { CARD_TYPE_PATTERN, UTILITY_NUMBER_PATTERN } from './utilityBarcodes.js';
@@ -16,44 +17,27 @@ function isCardNumberOrLastDigits(text) {
   return /^\d{4}$/.test(text) || (/^\d{13,19}$/.test(text) && hasLuhnChecksum(text));
 }
 
-function normalizePhoneNumber(text) {
-  return normalizeCode(text)
-    .replace(/[()]/g, '')
-    .replace(/^\+?8860?/, '0');
-}
-
-const codeSchema = z.string().overwrite(normalizeCode);
-const cardTypeSchema = codeSchema.regex(CARD_TYPE_PATTERN, 'CARRIER_TYPE_INVALID');
+const cardTypeSchema = createCodeSchema(CARD_TYPE_PATTERN, 'CARRIER_TYPE_INVALID');
 const labelSchema = createTextSchema(MAX_LABEL_LENGTH, 'CARRIER_LABEL_TOO_LONG')
   .trim()
   .min(1, 'CARRIER_LABEL_REQUIRED');
 
 const FIELDS_BY_KIND = {
   transitCard: {
-    externalId: codeSchema.regex(/^\d{6,20}$/, 'CARRIER_CARD_NUMBER_INVALID'),
-    nfcTagId: codeSchema.regex(/^([0-9A-F]{2}){4,10}$/).optional(),
+    externalId: createCodeSchema(/^\d{6,20}$/, 'CARRIER_CARD_NUMBER_INVALID'),
+    nfcTagId: createCodeSchema(/^([0-9A-F]{2}){4,10}$/).optional(),
   },
-  creditCard: { externalId: codeSchema.refine(isCardNumberOrLastDigits, 'CARRIER_CREDIT_CARD_INVALID') },
-  telecom: {
-    externalId: z
-      .string()
-      .overwrite(normalizePhoneNumber)
-      .regex(/^0(9\d{8}|[2-8]\d{7,8})$/, 'CARRIER_PHONE_INVALID'),
+  creditCard: {
+    externalId: z.string().overwrite(normalizeCode).refine(isCardNumberOrLastDigits, 'CARRIER_CREDIT_CARD_INVALID'),
   },
-  utility: { cardType: cardTypeSchema, externalId: codeSchema.regex(UTILITY_NUMBER_PATTERN, 'CARRIER_NUMBER_INVALID') },
+  telecom: { externalId: createPhoneNumberSchema('CARRIER_PHONE_INVALID') },
+  utility: { cardType: cardTypeSchema, externalId: createCodeSchema(UTILITY_NUMBER_PATTERN, 'CARRIER_NUMBER_INVALID') },
   ecommerce: {
     externalId: createTextSchema(MAX_ACCOUNT_LENGTH, 'CARRIER_ACCOUNT_INVALID')
       .overwrite(normalizeText)
       .min(1, 'CARRIER_ACCOUNT_INVALID'),
   },
-  crossBorderEmail: {
-    externalId: z
-      .string()
-      .overwrite(normalizeText)
-      .toLowerCase()
-      .max(MAX_ACCOUNT_LENGTH, { error: 'CARRIER_EMAIL_INVALID', abort: true })
-      .regex(z.regexes.email, 'CARRIER_EMAIL_INVALID'),
-  },
+  crossBorderEmail: { externalId: createEmailSchema(MAX_ACCOUNT_LENGTH, 'CARRIER_EMAIL_INVALID') },
 };
 
 export const carrierSchema = z.discriminatedUnion(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { normalizeText } from '../text.js';
+import { normalizeDashes, normalizeText } from '../text.js';
 
 export const MOBILE_BARCODE_CARD_TYPE = '3J0002';
 export const PORTAL_URL = 'https://www.einvoice.nat.gov.tw/';
@@ -8,11 +8,7 @@ const MAX_VERIFY_CODE_LENGTH = 64;
 
 /** Unlike in other codes, a dash is part of a mobile barcode. Keyboards substitute typographic dashes and "。". */
 function normalizeMobileBarcode(text) {
-  return normalizeText(text)
-    .replace(/\s/g, '')
-    .replace(/[‐‑‒–—−ー]/g, '-')
-    .replaceAll('。', '.')
-    .toUpperCase();
+  return normalizeDashes(normalizeText(text)).replaceAll(' ', '').replaceAll('。', '.').toUpperCase();
 }
 
 const mobileBarcodeSchema = z

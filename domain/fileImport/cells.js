@@ -1,8 +1,8 @@
 // Readers of single cells, as the Ministry writes them and as a spreadsheet saves them.
 import { parseAmount } from '../amounts.js';
+import { INVOICE_NUMBER_PATTERN } from '../invoices/schema.js';
 import { normalizeCode } from '../text.js';
 
-const INVOICE_NUMBER_PATTERN = /^[A-Z]{2}\d{5}(\d{3}|\*{3})$/;
 const PLAIN_DECIMAL_PATTERN = /^-?\d+(\.\d+)?(E[+-]\d\d?)?$/i;
 // "(9)" and "9-".
 const ACCOUNTING_NEGATIVE_PATTERN = /^\((.+)\)$|^(.+)-$/;

@@ -1,10 +1,10 @@
 import { getMonthKey } from '../dates.js';
-import { getPeriodId, getPeriodMonthKeys, PERIOD_ID_PATTERN } from '../periods.js';
+import { getInvoicePeriodId, getPeriodMonthKeys, PERIOD_ID_PATTERN } from '../periods.js';
 import { isMaskedNumber } from '../prizes.js';
 
 /** Returns "11509-10_AB12345678". A masked number does not identify an invoice, so its ID adds the date and seller. */
 export function getInvoiceId({ number, periodId, date, sellerId }) {
-  const id = `${periodId ?? getPeriodId(date)}_${number}`;
+  const id = `${getInvoicePeriodId({ periodId, date })}_${number}`;
   return isMaskedNumber(number) ? [id.replaceAll('*', 'x'), date, sellerId].join('_') : id;
 }
 
@@ -12,6 +12,11 @@ export function getInvoiceId({ number, periodId, date, sellerId }) {
 export function parseInvoicePeriodId(invoiceId) {
   const [periodId] = invoiceId.split('_');
   return PERIOD_ID_PATTERN.test(periodId) ? periodId : null;
+}
+
+/** Returns whether two invoices or drafts have the same digits and period, which decide an ordinary prize. */
+export function hasSameLotteryNumber(first, second) {
+  return first.number.slice(2) === second.number.slice(2) && getInvoicePeriodId(first) === getInvoicePeriodId(second);
 }
 
 /** An invoice without a date belongs to the first month of its period. */
@@ -38,7 +43,7 @@ export function createInvoice(draft, timestamp) {
   return {
     id: getInvoiceId(draft),
     number: draft.number,
-    periodId: draft.periodId ?? getPeriodId(draft.date),
+    periodId: getInvoicePeriodId(draft),
     date: draft.date ?? null,
     amount: draft.amount ?? null,
     currency: draft.currency === 'TWD' ? null : (draft.currency ?? null),

@@ -31,7 +31,9 @@ function mergeField(first, second, field) {
 
 function getItemsRank(invoice) {
   const valueCount = invoice.items.flatMap(Object.values).filter(hasValue).length;
-  return [invoice.items.length, valueCount, ...getFieldRank(invoice, 'items')];
+  // A left QR code can end inside its last price, which the right code then completes.
+  const lastPrice = Math.abs(invoice.items.at(-1)?.unitPrice ?? 0);
+  return [invoice.items.length, valueCount, lastPrice, ...getFieldRank(invoice, 'items')];
 }
 
 function getPrizeRank({ prizeStatus, prizeAmount, prizeTier }) {
@@ -45,7 +47,8 @@ function getCloudPrizeRank({ cloudPrizeTier }) {
 /** A typed or recognized invoice that a carrier also lists is a cloud invoice. A QR code proves a paper one. */
 function mergeSource(first, second) {
   const sources = [first.source, second.source];
-  return sources.includes('carrier') && !sources.includes('qr') ? 'carrier' : mergeField(first, second, 'source');
+  if (!sources.includes('carrier')) return mergeField(first, second, 'source');
+  return sources.includes('qr') ? 'qr' : 'carrier';
 }
 
 function mergeEditTimes(first, second) {

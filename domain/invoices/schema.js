@@ -3,14 +3,17 @@ import { getPeriodId, PERIOD_ID_PATTERN } from '../periods.js';
 import { PRIZE_TIERS } from '../prizes.js';
 import { createTextSchema, timestampSchema } from '../sync/fields.js';
 import { CATEGORIES } from './categories.js';
+import {
+  MAX_CARRIER_NAME_LENGTH,
+  MAX_ITEM_COUNT,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_STORE_NAME_LENGTH,
+  MAX_STORED_AMOUNT,
+} from './limits.js';
 
-const MAX_NOTE_LENGTH = 500;
-export const MAX_STORE_NAME_LENGTH = 100;
-// The limits of the Ministry's e-invoice message format.
-const MAX_ITEM_COUNT = 999;
-const MAX_ITEM_NAME_LENGTH = 500;
-// A typed amount has a lower limit, but a QR code holds 8 hexadecimal digits.
-const MAX_STORED_AMOUNT = 0xffffffff;
+/** The last 3 digits may be masked. */
+export const INVOICE_NUMBER_PATTERN = /^[A-Z]{2}\d{5}(\d{3}|\*{3})$/;
 
 /** Fields that the user can change after an invoice is created. */
 export const EDITABLE_FIELDS = [
@@ -41,7 +44,7 @@ const itemSchema = z.object({
 /** A draft or a complete invoice. `createInvoice` supplies the omitted fields. */
 export const invoiceSchema = z
   .object({
-    number: z.string().regex(/^[A-Z]{2}\d{5}(\d{3}|\*{3})$/),
+    number: z.string().regex(INVOICE_NUMBER_PATTERN),
     source: z.enum(['qr', 'ocr', 'manual', 'carrier']),
     periodId: z.string().regex(PERIOD_ID_PATTERN).nullish(),
     date: z.iso.date().startsWith('20').nullish(),
@@ -57,7 +60,7 @@ export const invoiceSchema = z
     category: categorySchema.nullish(),
     districtCode: createTextSchema(20).nullish(),
     carrierId: createTextSchema(100).nullish(),
-    carrierName: createTextSchema(100).nullish(),
+    carrierName: createTextSchema(MAX_CARRIER_NAME_LENGTH).nullish(),
     items: z.array(itemSchema).max(MAX_ITEM_COUNT).nullish(),
     note: noteSchema.nullish(),
     claimedAt: timestampSchema.nullish(),

@@ -1,8 +1,4 @@
-import { normalizeText } from '../text.js';
-
-function foldText(text) {
-  return normalizeText(text).toLowerCase().replaceAll('臺', '台');
-}
+import { foldText } from '../text.js';
 
 /** Splits `query` into the terms that must all occur in an invoice's search text. */
 export function parseSearchTerms(query) {

@@ -1,23 +1,16 @@
 import { z } from 'zod';
-import { normalizeCode, normalizeText } from '../text.js';
+import { createCodeSchema, createPhoneNumberSchema } from '../inputSchemas.js';
+import { normalizeText } from '../text.js';
 
 export const ORDER_STATUSES = ['awaitingAddress', 'processing', 'shipped', 'cancelled'];
 /** In these statuses the member can change the delivery details, and an operator can cancel. */
 export const OPEN_ORDER_STATUSES = ['awaitingAddress', 'processing'];
 
-// A mobile number, or a landline number with its area code.
-const PHONE_PATTERN = /^0(9\d{8}|[2-8]\d{7,8})$/;
 const POSTAL_CODE_PATTERN = /^[1-9]\d{2}(\d{2,3})?$/;
 
 /** Operators print these fields in a terminal, so control characters and unpaired surrogates are removed. */
 function normalizeLine(text) {
   return normalizeText(text.replace(/[\p{Cc}\p{Cs}]/gu, ' '));
-}
-
-function normalizePhone(text) {
-  return normalizeCode(text)
-    .replace(/[().]/g, '')
-    .replace(/^\+?8860?/, '0');
 }
 
 export const deliverySchema = z.object({
@@ -26,11 +19,8 @@ export const deliverySchema = z.object({
     .overwrite(normalizeLine)
     .min(1, 'RECIPIENT_REQUIRED')
     .max(50, 'RECIPIENT_TOO_LONG'),
-  phone: z.string('DELIVERY_PHONE_INVALID').overwrite(normalizePhone).regex(PHONE_PATTERN, 'DELIVERY_PHONE_INVALID'),
-  postalCode: z
-    .string('POSTAL_CODE_INVALID')
-    .overwrite(normalizeCode)
-    .regex(POSTAL_CODE_PATTERN, 'POSTAL_CODE_INVALID'),
+  phone: createPhoneNumberSchema('DELIVERY_PHONE_INVALID'),
+  postalCode: createCodeSchema(POSTAL_CODE_PATTERN, 'POSTAL_CODE_INVALID'),
   address: z
     .string('ADDRESS_INCOMPLETE')
     .overwrite(normalizeLine)

@@ -1,5 +1,5 @@
-import { MAX_STORE_NAME_LENGTH } from '../invoices/schema.js';
-import { normalizeText } from '../text.js';
+import { MAX_STORE_NAME_LENGTH } from '../invoices/limits.js';
+import { normalizeText, truncateText } from '../text.js';
 
 const BRANDS_BY_HEADQUARTERS_ID = new Map([
   ['22555003', '7-ELEVEN'],
@@ -32,18 +32,16 @@ const BRANCH_SUFFIX_PATTERN = /店?(?:分公司|門市部?|營業所|分店)$/;
 const UNNAMED_BRANCH_PATTERN = /第[\dO○〇零一二三四五六七八九十百千]+(?:分公司|門市部?|營業所|分店)$|^[台臺]灣分公司$/;
 const MAX_PART_LENGTH = MAX_STORE_NAME_LENGTH / 2 - 1;
 
-function truncatePart(text) {
-  return text.slice(0, MAX_PART_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
-}
-
 /** Splits "全家便利商店股份有限公司蘇澳聖湖分公司" into `{ brand: '全家', branchName: '蘇澳聖湖店' }`. Either can be ''. */
 export function parseLegalName(legalName, headquartersId) {
   const name = normalizeText(legalName);
   const [, companyName = name, branch = ''] = COMPANY_PATTERN.exec(name) ?? [];
   const knownBrand = BRANDS_BY_HEADQUARTERS_ID.get(headquartersId) ?? BRANDS_BY_COMPANY_NAME.get(companyName);
   return {
-    brand: knownBrand ?? truncatePart(companyName),
-    branchName: UNNAMED_BRANCH_PATTERN.test(branch) ? '' : truncatePart(branch.replace(BRANCH_SUFFIX_PATTERN, '店')),
+    brand: knownBrand ?? truncateText(companyName, MAX_PART_LENGTH),
+    branchName: UNNAMED_BRANCH_PATTERN.test(branch)
+      ? ''
+      : truncateText(branch.replace(BRANCH_SUFFIX_PATTERN, '店'), MAX_PART_LENGTH),
   };
 }
 

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text.js';
 import { bankAccountSchema } from '../../domain/bankAccounts.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectIsOnline } from '../../store/network.js';
-import { savePrizeAccount } from '../../store/prizeAccount/api.js';
+import { savePrizeAccount } from '../../store/prizeAccount/thunks.js';
 import { useBenefits } from './useBenefits.js';
 
 export function AccountForm({ bankCode = '', onSaved, onCancel }) {

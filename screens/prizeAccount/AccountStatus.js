@@ -11,7 +11,7 @@ import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Text } from '../../components/Text.js';
 import { useToast } from '../../hooks/useToast.js';
 import { selectIsOnline } from '../../store/network.js';
-import { confirmPrizeAccount, deletePrizeAccount } from '../../store/prizeAccount/api.js';
+import { confirmPrizeAccount, deletePrizeAccount } from '../../store/prizeAccount/thunks.js';
 import { AccountCard } from './AccountCard.js';
 
 export function AccountStatus({ account, onEdit, onOpenPage }) {

@@ -1,5 +1,6 @@
 import { createUploadedInvoice } from '../../domain/invoices/edits.js';
 import { mergeInvoiceBatch } from '../../domain/invoices/mergeInvoiceBatch.js';
+import { resolveMaskedInvoices } from '../../domain/invoices/resolveMaskedInvoices.js';
 import { invoiceSchema } from '../../domain/invoices/schema.js';
 import { isMaskedNumber } from '../../domain/prizes.js';
 import { parseBatch } from '../../domain/sync/parseBatch.js';
@@ -26,7 +27,10 @@ export async function saveInvoices(client, userId, drafts) {
     ? queryInvoices(client, 'user_id = $1 and id = any($2)', [userId, ids])
     : queryInvoices(client, 'user_id = $1 and (id = any($2) or date = any($3))', [userId, ids, maskedDates]));
 
-  const { changedInvoices, addedInvoices } = mergeInvoiceBatch(storedInvoices, invoices);
+  // A device has resolved its masked invoices against the whole file, of which it uploads only the changes.
+  const areDeviceCopies = records.some(({ createdAt }) => createdAt);
+  const resolvedInvoices = areDeviceCopies ? invoices : resolveMaskedInvoices(storedInvoices, invoices);
+  const { changedInvoices, addedInvoices } = mergeInvoiceBatch(storedInvoices, resolvedInvoices);
   await upsertInvoices(client, userId, changedInvoices);
   return { changedInvoices, addedInvoices, rejections };
 }

@@ -1,4 +1,5 @@
 import { getTaipeiDate } from '../../domain/dates.js';
+import { createCodedError } from '../createCodedError.js';
 import { selectDraw } from '../draws/slice.js';
 import { writeFailed } from '../storage/slice.js';
 import { selectIsGuestAccount } from './slice.js';
@@ -30,7 +31,7 @@ export function runTransaction(task, database) {
     } catch (error) {
       if (!isCommitting) throw error;
       dispatch(writeFailed());
-      throw Object.assign(new Error(`Storage write failed: ${error.message}`), { code: 'STORAGE_WRITE_FAILED' });
+      throw createCodedError('STORAGE_WRITE_FAILED', `Storage write failed: ${error.message}`);
     }
   };
 }

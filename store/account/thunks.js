@@ -5,7 +5,7 @@ import { mergeRecords, RECORD_KINDS } from '../../domain/sync/records.js';
 import { api } from '../api.js';
 import { getManifestKey, listMonthEntries } from '../database/manifest.js';
 import { openDatabase } from '../database/openDatabase.js';
-import { EMPTY_SHARD, getLiveRecords } from '../database/shards.js';
+import { EMPTY_SHARD, getLiveRecords, WINS_SHARD_NAME } from '../database/shards.js';
 import { mergeIntoStoredInvoices } from '../invoices/invoiceShards.js';
 import { writeRecords } from '../records/recordShards.js';
 import { getAccountKey } from '../storage/keys.js';
@@ -91,7 +91,8 @@ export function adoptGuestData() {
     const guestDatabase = await openAccountDatabase(extra, GUEST_ACCOUNT_ID);
     const monthShardNames = listMonthEntries(guestDatabase.getManifest().shards).map(({ name }) => name);
 
-    for (const name of [...monthShardNames, ...RECORD_KINDS]) {
+    // The wins shard holds the only remaining copy of a win whose month is unreadable.
+    for (const name of [...monthShardNames, WINS_SHARD_NAME, ...RECORD_KINDS]) {
       const records = getLiveRecords(await guestDatabase.readShard(name));
       await dispatch(runTransaction((transaction) => adoptRecords(transaction, name, records), database));
     }

@@ -1,3 +1,4 @@
+import { createCodedError } from '../createCodedError.js';
 import { deleteRecord, saveRecords } from '../records/thunks.js';
 import { selectMemberCards } from './selectors.js';
 
@@ -9,9 +10,7 @@ export function saveMemberCard(card) {
       ({ id, storeName, cardNumber }) =>
         id !== card.id && storeName === card.storeName && cardNumber === card.cardNumber,
     );
-    if (isDuplicate) {
-      throw Object.assign(new Error('another card has this storeName and cardNumber'), { code: 'CARD_DUPLICATE' });
-    }
+    if (isDuplicate) throw createCodedError('CARD_DUPLICATE', 'another card has this storeName and cardNumber');
     const sortOrder = (cards.at(-1)?.sortOrder ?? -1) + 1;
     await dispatch(saveRecords('memberCards', [{ id: services.crypto.randomUUID(), sortOrder, ...card }]));
   };

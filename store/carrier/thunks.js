@@ -2,6 +2,7 @@
 import { redactCarrierId } from '../../domain/carrier/carrierTypes.js';
 import { getVerifyCodeKey } from '../../services/secureKeys.js';
 import { requestData } from '../api.js';
+import { createCodedError } from '../createCodedError.js';
 import { selectIsOnline } from '../network.js';
 import { selectUser } from '../session/slice.js';
 import { carrierApi } from './api.js';
@@ -10,11 +11,8 @@ const selectBarcodeQuery = carrierApi.endpoints.getMobileBarcode.select();
 
 /** Sends a request that answers with the mobile barcode, and shows that answer without another round trip. */
 function requestBarcodeChange(config) {
-  return async (dispatch, getState) => {
-    const userId = selectUser(getState()).id;
+  return async (dispatch) => {
     const { mobileBarcode } = await dispatch(requestData(config));
-    // A response can arrive after its member has signed out.
-    if (userId !== selectUser(getState())?.id) return;
     dispatch(carrierApi.util.upsertQueryEntries([{ endpointName: 'getMobileBarcode', value: mobileBarcode }]));
     dispatch(carrierApi.util.invalidateTags(['MobileBarcode', 'Carriers']));
   };
@@ -68,8 +66,7 @@ export function startCarrierLink(carrier) {
     const key = getVerifyCodeKey(selectUser(getState()).id);
     // An entry that cannot be decrypted, as after restoring a backup to another phone, is a missing one.
     const verifyCode = await services.secureStore.getItem(key).catch(() => null);
-    if (!verifyCode)
-      throw Object.assign(new Error('the secure store has no verifyCode'), { code: 'VERIFY_CODE_REQUIRED' });
+    if (!verifyCode) throw createCodedError('VERIFY_CODE_REQUIRED', 'the secure store has no verifyCode');
 
     const details = { ...carrier, externalId: redactCarrierId(carrier.kind, carrier.externalId) };
     const request = carrier.id

@@ -1,5 +1,5 @@
 // The manifest names the current revision of each shard. Writing it is the commit point of every transaction.
-import { isPlainObject, sortBy } from 'es-toolkit';
+import { isPlainObject, sortBy, sumBy } from 'es-toolkit';
 import { parseJson } from '../storage/jsonStorage.js';
 import { getAccountKey } from '../storage/keys.js';
 import { describeShard, parseShardMonthKey } from './shards.js';
@@ -31,6 +31,11 @@ export function listMonthEntries(shardEntries) {
     .sort()
     .reverse()
     .map((name) => ({ ...shardEntries[name], monthKey: parseShardMonthKey(name) }));
+}
+
+/** Counts the changes that the server has not accepted, rejected ones included. */
+export function countUnsentChanges({ shards }) {
+  return sumBy(Object.values(shards), ({ pendingCount, rejectedCount }) => pendingCount + rejectedCount);
 }
 
 /** Returns `manifest` with a shard set aside. Resetting the cursor makes the next sync restore a member's records. */

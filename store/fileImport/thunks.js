@@ -1,14 +1,11 @@
 import { noop } from 'es-toolkit';
 import { decodeText } from '../../domain/fileImport/decodeText.js';
 import { parseInvoiceCsv } from '../../domain/fileImport/parseInvoiceCsv.js';
+import { createCodedError } from '../createCodedError.js';
 import { importInvoices } from '../invoices/thunks.js';
 
 // About 100,000 rows of the portal's layout.
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
-
-function createFileError(code, message) {
-  return Object.assign(new Error(message), { code });
-}
 
 /**
  * Reads and then deletes the picker's copy of a document. Resolves to `{ invoices, skippedRows }`, or rejects with
@@ -17,13 +14,13 @@ function createFileError(code, message) {
 export function readInvoiceFile({ uri, size }) {
   return async (_dispatch, _getState, { services: { files } }) => {
     try {
-      if (size > MAX_FILE_BYTES) throw createFileError('FILE_TOO_LARGE', `size ${size} exceeds ${MAX_FILE_BYTES}`);
+      if (size > MAX_FILE_BYTES) throw createCodedError('FILE_TOO_LARGE', `size ${size} exceeds ${MAX_FILE_BYTES}`);
       const bytes = await files.readBytes(uri).catch((error) => {
-        throw createFileError('FILE_UNREADABLE', error.message);
+        throw createCodedError('FILE_UNREADABLE', error.message);
       });
       const { invoices, skippedRows } = parseInvoiceCsv(decodeText(bytes));
       if (invoices.length === 0 && skippedRows.every(({ reason }) => reason === 'NOT_AN_INVOICE')) {
-        throw createFileError('FILE_WITHOUT_INVOICES', 'the file has no row in a known layout');
+        throw createCodedError('FILE_WITHOUT_INVOICES', 'the file has no row in a known layout');
       }
       return { invoices, skippedRows };
     } finally {

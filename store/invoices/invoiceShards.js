@@ -2,14 +2,15 @@
 import { groupBy, uniq } from 'es-toolkit';
 import { getInvoiceMonthKey, parseInvoicePeriodId, sortInvoicesNewestFirst } from '../../domain/invoices/invoice.js';
 import { mergeInvoiceBatch } from '../../domain/invoices/mergeInvoiceBatch.js';
-import { getDrawDate, getPeriodMonthKeys } from '../../domain/periods.js';
-import { checkPrize } from '../../domain/prizes.js';
+import { resolveMaskedInvoices } from '../../domain/invoices/resolveMaskedInvoices.js';
+import { getPeriodMonthKeys } from '../../domain/periods.js';
+import { checkPrize, getStatusWithoutNumbers } from '../../domain/prizes.js';
 import { getMonthShardName, isLiveWin, replaceRecords, setQueueState, WINS_SHARD_NAME } from '../database/shards.js';
 
 /** Returns a string that changes whenever the prize results of a period's invoices may change. */
 export function getCheckKey(periodId, draw, today) {
   if (draw) return [draw.special, draw.grand, ...draw.first, ...draw.extraSixth].join();
-  return today > getDrawDate(periodId) ? 'unchecked' : 'pending';
+  return getStatusWithoutNumbers(periodId, today);
 }
 
 export async function readPeriodShards(reader, periodIds) {
@@ -83,7 +84,8 @@ export async function writeInvoices(transaction, invoices) {
 /** Merges complete `invoices` into the stored ones. Resolves to the result of `mergeInvoiceBatch`. */
 export async function mergeIntoStoredInvoices(transaction, invoices) {
   const periodIds = invoices.map(({ periodId }) => periodId);
-  const result = mergeInvoiceBatch(await readPeriodInvoices(transaction, periodIds), invoices);
+  const storedInvoices = await readPeriodInvoices(transaction, periodIds);
+  const result = mergeInvoiceBatch(storedInvoices, resolveMaskedInvoices(storedInvoices, invoices));
   await writeInvoices(transaction, result.changedInvoices);
   return result;
 }

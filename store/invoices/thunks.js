@@ -2,10 +2,11 @@
 // a ZodError when its input is invalid.
 import { delay, groupBy, pick, pickBy } from 'es-toolkit';
 import { applyEdit, markAddedByUser, pickEditableValues } from '../../domain/invoices/edits.js';
-import { createInvoice } from '../../domain/invoices/invoice.js';
+import { createInvoice, hasSameLotteryNumber } from '../../domain/invoices/invoice.js';
+import { truncateToLimits } from '../../domain/invoices/limits.js';
 import { mergeInvoices } from '../../domain/invoices/merge.js';
 import { EDITABLE_FIELDS, invoiceSchema } from '../../domain/invoices/schema.js';
-import { getPeriodId } from '../../domain/periods.js';
+import { getInvoicePeriodId } from '../../domain/periods.js';
 import { parseBatch } from '../../domain/sync/parseBatch.js';
 import { runTransaction } from '../account/runTransaction.js';
 import { getLiveRecords, getMonthShardName } from '../database/shards.js';
@@ -13,10 +14,6 @@ import { mergeIntoStoredInvoices, readInvoice, readPeriodInvoices, writeInvoices
 
 function parseDraft(draft, now) {
   return createInvoice(invoiceSchema.parse(draft), now);
-}
-
-function getDraftPeriodId(draft) {
-  return draft.periodId ?? getPeriodId(draft.date);
 }
 
 async function requireInvoice(transaction, invoiceId) {
@@ -69,12 +66,13 @@ export function editInvoice(invoiceId, changes) {
 
 /**
  * Replaces the fields that `draft` has. A new number or period deletes the invoice and adds one with a new ID.
+ * A claimed mark stays only if the prize does, that is, when only the letters change.
  * Resolves to `{ invoice, isDuplicate }`; `isDuplicate` means that the new ID was already stored.
  */
 export function correctInvoice(invoiceId, draft) {
   return runTransaction(async (transaction) => {
     const stored = await requireInvoice(transaction, invoiceId);
-    const periodId = getDraftPeriodId(draft);
+    const periodId = getInvoicePeriodId(draft);
     const date = periodId === stored.periodId ? stored.date : null;
     const corrected = parseDraft({ ...stored, date, ...draft, periodId, deletedAt: null });
     if (corrected.id === invoiceId) {
@@ -83,7 +81,8 @@ export function correctInvoice(invoiceId, draft) {
     await writeTombstone(transaction, stored);
     // The edit times and cloud result describe the old number, and must not override a stored invoice of the new one.
     const { createdAt, updatedAt, editTimes, isCloudChecked, cloudPrizeTier, ...fields } = corrected;
-    return addInvoice(transaction, createInvoice(fields, transaction.now));
+    const claimedAt = hasSameLotteryNumber(stored, corrected) ? stored.claimedAt : null;
+    return addInvoice(transaction, createInvoice({ ...fields, claimedAt }, transaction.now));
   });
 }
 
@@ -115,13 +114,13 @@ export function importInvoices(drafts, { onProgress } = {}) {
     let processedCount = 0;
 
     function mergeDrafts(transaction, periodDrafts) {
-      const { records, rejections } = parseBatch(invoiceSchema, periodDrafts);
+      const { records, rejections } = parseBatch(invoiceSchema, periodDrafts.map(truncateToLimits));
       rejections.forEach(({ index }) => invalidDrafts.push(periodDrafts[index]));
       const invoices = records.map((draft) => createInvoice(draft, transaction.now));
       return mergeIntoStoredInvoices(transaction, invoices);
     }
 
-    for (const periodDrafts of Object.values(groupBy(drafts, getDraftPeriodId))) {
+    for (const periodDrafts of Object.values(groupBy(drafts, getInvoicePeriodId))) {
       // Yields to the event loop, so that the progress renders.
       if (processedCount > 0) await delay(0);
       const result = await dispatch(runTransaction((transaction) => mergeDrafts(transaction, periodDrafts), database));
@@ -136,11 +135,9 @@ export function importInvoices(drafts, { onProgress } = {}) {
 /** Resolves to a stored invoice with the digits and period of `draft` but other letters, or null. */
 export function findSimilarInvoice(draft) {
   return async (_dispatch, _getState, { databaseRef }) => {
-    const digits = draft.number.slice(2);
-    const invoices = await readPeriodInvoices(databaseRef.current, [getDraftPeriodId(draft)]);
-    return (
-      invoices.find(({ number, deletedAt }) => !deletedAt && number !== draft.number && number.endsWith(digits)) ?? null
-    );
+    const invoices = await readPeriodInvoices(databaseRef.current, [getInvoicePeriodId(draft)]);
+    const isSimilar = (invoice) => invoice.number !== draft.number && hasSameLotteryNumber(invoice, draft);
+    return invoices.find((invoice) => !invoice.deletedAt && isSimilar(invoice)) ?? null;
   };
 }
 

@@ -3,6 +3,7 @@ import { getVerifyCodeKey, SESSION_KEY } from '../../services/secureKeys.js';
 import { GUEST_ACCOUNT_ID } from '../account/slice.js';
 import { eraseAccountData, openAccount } from '../account/thunks.js';
 import { api, requestData, sendRequest } from '../api.js';
+import { countUnsentChanges } from '../database/manifest.js';
 import { parseJson } from '../storage/jsonStorage.js';
 import { getDeviceKey } from '../storage/keys.js';
 import { writeFailed } from '../storage/slice.js';
@@ -52,8 +53,8 @@ function endSession(userId) {
   };
 }
 
-function hasUnsentChanges({ shards }) {
-  return Object.values(shards).some(({ pendingCount, rejectedCount }) => pendingCount + rejectedCount > 0);
+function revokeToken(token) {
+  return sendRequest({ method: 'POST', url: '/auth/logout', data: {}, headers: { Authorization: `Bearer ${token}` } });
 }
 
 /** Signs out, also offline. The account's data is erased, unless it has unsent changes for the next sign-in to send. */
@@ -64,12 +65,9 @@ export function signOut() {
     const database = databaseRef.current;
     await dispatch(endSession(userId));
     // Not awaited: the device has deleted the token, whether or not the server can be reached to revoke it.
-    if (token)
-      dispatch(
-        sendRequest({ method: 'POST', url: '/auth/logout', data: {}, headers: { Authorization: `Bearer ${token}` } }),
-      );
+    if (token) dispatch(revokeToken(token));
     // The database is closed by now, so no change can be queued after this check.
-    if (!hasUnsentChanges(database.getManifest())) await dispatch(eraseAccountData(userId));
+    if (countUnsentChanges(database.getManifest()) === 0) await dispatch(eraseAccountData(userId));
   };
 }
 

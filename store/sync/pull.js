@@ -81,8 +81,9 @@ export function pullChanges(database, requestSync) {
     do {
       page = await dispatch(pullPage(database, requestSync));
       receivedCount += sumBy(['invoices', ...RECORD_KINDS], (kind) => page[kind].length);
-      if (isRestore && page.hasMore)
+      if (isRestore && page.hasMore) {
         dispatch(restoreProgressed({ receivedCount, totalCount: receivedCount + page.remainingCount }));
+      }
     } while (page.hasMore);
   };
 }

@@ -1,6 +1,7 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { sumBy } from 'es-toolkit';
 import { accountOpened, selectAccountId, selectManifest } from '../account/slice.js';
+import { countUnsentChanges } from '../database/manifest.js';
 import { selectIsOnline } from '../network.js';
 import { selectToken, selectUser } from '../session/slice.js';
 
@@ -48,7 +49,7 @@ export const selectSyncState = createSelector(
   [selectActivityStatus, selectManifest, (state) => state.sync.restoreProgress],
   (activityStatus, { shards, lastSyncedAt }, restoreProgress) => {
     const rejectedCount = sumBy(Object.values(shards), (entry) => entry.rejectedCount);
-    const pendingCount = sumBy(Object.values(shards), (entry) => entry.pendingCount) + rejectedCount;
+    const pendingCount = countUnsentChanges({ shards });
     const status = activityStatus ?? (pendingCount > 0 || !lastSyncedAt ? 'pending' : 'synced');
     return { status, pendingCount, rejectedCount, lastSyncedAt, restoreProgress };
   },

@@ -122,11 +122,19 @@ test.each([
   expect(mergeInvoices(tombstone, other).deletedAt).toBe(expectedDeletedAt);
 });
 
+test('a price that the right QR code completes replaces its first digits', () => {
+  const leftOnly = buildInvoice({ items: [{ ...COFFEE, unitPrice: 4, amount: 4 }] });
+
+  expect(mergeInvoices(leftOnly, buildInvoice({ items: [COFFEE] }, DAY_2)).items).toEqual([COFFEE]);
+});
+
 test.each([
-  ['manual', 'carrier'],
-  ['qr', 'qr'],
-])('an invoice with source %s has source %s after a carrier import', (source, expectedSource) => {
-  expect(mergeInvoices(buildInvoice({ source }), buildInvoice({ source: 'carrier' }, DAY_2)).source).toBe(
-    expectedSource,
-  );
+  ['manual', 'carrier', 'carrier'],
+  ['qr', 'carrier', 'qr'],
+  ['carrier', 'qr', 'qr'],
+  ['manual', 'qr', 'manual'],
+])('source %s merged with a later %s is %s', (source, laterSource, expectedSource) => {
+  const merged = mergeInvoices(buildInvoice({ source }), buildInvoice({ source: laterSource }, DAY_2));
+
+  expect(merged.source).toBe(expectedSource);
 });

@@ -1,16 +1,21 @@
 import { createInvoice } from '../../../domain/invoices/invoice.js';
 import { mergeInvoiceBatch } from '../../../domain/invoices/mergeInvoiceBatch.js';
+import { resolveMaskedInvoices } from '../../../domain/invoices/resolveMaskedInvoices.js';
 
 function buildInvoice(number, importDay, fields) {
   const draft = { number, date: '2026-10-01', sellerId: '22555003', amount: 45, source: 'carrier', ...fields };
   return createInvoice(draft, `2026-10-0${importDay}T00:00:00.000Z`);
 }
 
+function mergeListing(storedInvoices, listedInvoices) {
+  return mergeInvoiceBatch(storedInvoices, resolveMaskedInvoices(storedInvoices, listedInvoices));
+}
+
 const unmasked = buildInvoice('AB12345001', 1);
 const masked = buildInvoice('AB12345***', 2, { isVoid: true });
 
 test('a masked invoice marks its earlier unmasked copy and is not listed itself', () => {
-  const { changedInvoices, addedInvoices } = mergeInvoiceBatch([unmasked], [masked]);
+  const { changedInvoices, addedInvoices } = mergeListing([unmasked], [masked]);
 
   expect(changedInvoices).toContainEqual({ ...unmasked, isVoid: true });
   expect(addedInvoices).toEqual([]);
@@ -19,6 +24,8 @@ test('a masked invoice marks its earlier unmasked copy and is not listed itself'
 test.each([
   ['has another amount', [{ ...unmasked, amount: 60 }], [masked]],
   ['has another seller', [{ ...unmasked, sellerId: '11111111' }], [masked]],
+  ['was scanned from paper', [{ ...unmasked, source: 'qr' }], [masked]],
+  ['an earlier import listed beside it', [unmasked, masked], [masked]],
   ['is one of two candidates', [unmasked, buildInvoice('AB12345002', 1)], [masked]],
   ['is listed as valid in the same batch', [unmasked], [masked, unmasked]],
   [
@@ -27,7 +34,7 @@ test.each([
     [buildInvoice('AB12345***', 4, { isVoid: true })],
   ],
 ])('a masked invoice does not mark an invoice that %s', (_description, storedInvoices, incomingInvoices) => {
-  const { changedInvoices } = mergeInvoiceBatch(storedInvoices, incomingInvoices);
+  const { changedInvoices } = mergeListing(storedInvoices, incomingInvoices);
 
   expect(changedInvoices.filter(({ id }) => id !== masked.id)).toEqual([]);
 });

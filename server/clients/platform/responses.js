@@ -1,7 +1,7 @@
 // The platform sends each scalar as a string or as a JSON number or boolean, depending on endpoint and version.
 import { parseAmount } from '../../../domain/amounts.js';
 import { getTaipeiDate, parseDate } from '../../../domain/dates.js';
-import { MAX_STORE_NAME_LENGTH } from '../../../domain/invoices/schema.js';
+import { MAX_STORE_NAME_LENGTH } from '../../../domain/invoices/limits.js';
 
 const VOID_STATUS_PATTERN = /作廢|註銷/;
 const NO_BUYER_PATTERN = /^0*$/;
