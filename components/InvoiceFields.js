@@ -2,6 +2,7 @@ import { compact, range, uniq } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CODE_INPUT_PROPS } from '../constants/keyboard.js';
 import { SPACING } from '../constants/layout.js';
 import { parseDate } from '../domain/dates.js';
 import { addPeriods, getPeriodId } from '../domain/periods.js';
@@ -35,9 +36,7 @@ function NumberFields({ form: { control, setValue, setFocus } }) {
         name="letters"
         label={t('fields.letters')}
         placeholder="AB"
-        isMonospace
-        autoCapitalize="characters"
-        keyboardType="ascii-capable"
+        {...CODE_INPUT_PROPS}
         onChangeText={handleLettersChange}
         style={styles.letters}
       />

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +17,17 @@ import { Touchable } from './Touchable.js';
 
 const MAX_LISTED_ITEM_COUNT = 6;
 
-export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today }) {
+export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today, hasDate }) {
   const { t } = useTranslation('invoice');
-  const { formatMoney, formatInvoiceNumber } = useFormatters();
+  const { formatDate, formatInvoiceNumber, formatMoney } = useFormatters();
   const { storeName, category } = useSelector((state) => selectSellerResolver(state)(invoice), shallowEqual);
   const number = formatInvoiceNumber(getVisibleNumber(invoice));
-  const itemNames = invoice.items
-    .slice(0, MAX_LISTED_ITEM_COUNT)
-    .map(({ name }) => name)
-    .filter(Boolean);
-  const details = [invoice.carrierName, itemNames.join(t('common:listSeparator')) || invoice.note].filter(Boolean);
+  const itemNames = compact(invoice.items.slice(0, MAX_LISTED_ITEM_COUNT).map(({ name }) => name));
+  const details = compact([
+    hasDate && invoice.date && formatDate(invoice.date),
+    invoice.carrierName,
+    itemNames.join(t('common:listSeparator')) || invoice.note,
+  ]);
   const fallbackDetail = storeName ? number : t(`sources.${invoice.source}`);
 
   return (

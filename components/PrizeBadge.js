@@ -1,18 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { OUTCOME_STYLES } from '../constants/outcomes.js';
 import { getInvoiceOutcome } from '../domain/claims.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { selectDraw } from '../store/draws/slice.js';
 import { Badge } from './Badge.js';
-
-const TONES_BY_OUTCOME = {
-  unclaimed: 'gold',
-  claimed: 'green',
-  pending: 'accent',
-  unchecked: 'orange',
-  void: 'red',
-  donated: 'pink',
-};
 
 export function PrizeBadge({ invoice, today }) {
   const { t } = useTranslation('prizes');
@@ -22,5 +14,5 @@ export function PrizeBadge({ invoice, today }) {
   const prize = invoice.prizeTier
     ? { tier: t(`shortTiers.${invoice.prizeTier}`), amount: formatMoney(invoice.prizeAmount) }
     : {};
-  return <Badge tone={TONES_BY_OUTCOME[outcome]} label={t(`outcomes.${outcome}`, prize)} />;
+  return <Badge tone={OUTCOME_STYLES[outcome].tone} label={t(`outcomes.${outcome}`, prize)} />;
 }

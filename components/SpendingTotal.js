@@ -1,11 +1,17 @@
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { Text } from './Text.js';
 
-/** Shows a `summarizeInvoices` result: the large NT$ total with an optional `badge`, the count and foreign amounts. */
-export function SpendingTotal({ summary, badge }) {
+/**
+ * Shows a `summarizeInvoices` result: the large NT$ total, the count and foreign amounts.
+ *
+ * @param badge An element beside the total.
+ * @param remark Text that follows the count.
+ */
+export function SpendingTotal({ summary, badge, remark }) {
   const { t } = useTranslation('passbook');
   const { formatMoney } = useFormatters();
   const foreignAmounts = Object.entries(summary.foreignTotals).map(([currency, amount]) =>
@@ -19,7 +25,7 @@ export function SpendingTotal({ summary, badge }) {
         {badge}
       </View>
       <Text variant="caption" color="secondary">
-        {[t('invoiceCount', { count: summary.count }), ...foreignAmounts].join(' · ')}
+        {compact([t('invoiceCount', { count: summary.count }), remark, ...foreignAmounts]).join(' · ')}
       </Text>
     </View>
   );

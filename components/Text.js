@@ -12,6 +12,8 @@ export function Text({ variant = 'body', color = 'text', weight, align, isMonosp
   const { maxScale, ...variantStyle } = TEXT_VARIANTS[variant];
   const textStyle = {
     ...variantStyle,
+    // iOS shrinks the font to fit, but not a fixed line height.
+    lineHeight: props.adjustsFontSizeToFit ? undefined : variantStyle.lineHeight,
     color: colors[color] ?? color,
     fontFamily: isMonospace ? MONOSPACE_FAMILY : FONT_FAMILY,
     fontWeight: weight ?? variantStyle.fontWeight,

@@ -7,6 +7,7 @@ import { drawsSlice } from './draws/slice.js';
 import { addInvoiceListeners } from './invoices/listeners.js';
 import { invoicesSlice } from './invoices/slice.js';
 import { networkSlice } from './network.js';
+import { passbookSlice } from './passbook.js';
 import { recordsSlice } from './records/slice.js';
 import { responseCacheSlice } from './responseCache.js';
 import { sellersSlice } from './sellers/slice.js';
@@ -26,6 +27,7 @@ const rootReducer = combineSlices(
   drawsSlice,
   invoicesSlice,
   networkSlice,
+  passbookSlice,
   recordsSlice,
   responseCacheSlice,
   sellersSlice,

@@ -149,6 +149,31 @@ test('checks a typed invoice again after its number is corrected', async () => {
   expect(await screen.findByText('Fifth prize NT$1,000')).toBeOnTheScreen();
 });
 
+test('keeps an unsaved note while the number is corrected', async () => {
+  await renderDetail({ source: 'manual' });
+  await fillField('Note', 'Team lunch');
+
+  await pressButton('Correct invoice');
+  await fillField('8 digits', '00000002');
+  await pressButton('Save and check again');
+  await screen.findByText('AB-00000002');
+
+  expect(screen.getByDisplayValue('Team lunch')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Store name', /Name this store/],
+  ['8 digits', 'Correct invoice'],
+])('asks before closing a sheet with unsaved input in "%s"', async (fieldLabel, buttonName) => {
+  await renderDetail({ source: 'manual' });
+  await pressButton(buttonName);
+  await fillField(fieldLabel, '711');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
+});
+
 test('says when the invoice does not exist', async () => {
   await renderApp({ route: '/invoice/11509-10_ZZ00000000' });
 

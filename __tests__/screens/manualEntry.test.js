@@ -31,8 +31,9 @@ describe('Save invoice', () => {
     expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
   });
 
-  test('lists the saved invoice in the Passbook', async () => {
-    await renderApp({ route: '/manual-entry' });
+  test('shows the saved invoice in the Passbook, although a later month has invoices', async () => {
+    await renderApp({ invoices: [buildInvoice({ date: '2027-01-02' })] });
+    await pressButton('Manual Entry');
 
     await submitInvoice({ 'Store (optional)': 'Corner Cafe' });
     await pressButton('Enter another');
@@ -118,6 +119,19 @@ describe('Check only', () => {
     await typeDigits(DRAW.first[0].slice(-3));
 
     expect(screen.getByText('These digits match in Sep–Oct 2026.')).toBeOnTheScreen();
+  });
+
+  test('resumes at the same period after a match is saved', async () => {
+    setSystemTime('2027-02-10T12:00:00+08:00');
+    await renderApp({ route });
+    await typeDigits(DRAW.first[0].slice(-3));
+    await pressButton('Show');
+
+    await pressButton('Enter full number and save');
+    await submitInvoice({ Date: '' });
+    await pressButton('Enter another');
+
+    expect(await screen.findByText('Last 3 digits · Sep–Oct 2026')).toBeOnTheScreen();
   });
 
   test('saves nothing', async () => {

@@ -63,6 +63,27 @@ test('opens a month from the month picker', async () => {
   expect(await screen.findByText('Book Shop')).toBeOnTheScreen();
 });
 
+test('opens a month of an earlier year from the month picker', async () => {
+  await renderApp({ invoices: [OCTOBER_INVOICE, { ...SEPTEMBER_INVOICE, date: '2025-09-30' }] });
+
+  await pressButton('Oct 2026');
+  await pressButton('Previous year');
+  await pressByRole('radio', /^Sep 2025/);
+
+  expect(await screen.findByText('Book Shop')).toBeOnTheScreen();
+});
+
+test('keeps the selected month after a search', async () => {
+  await renderApp({ invoices: [OCTOBER_INVOICE, SEPTEMBER_INVOICE] });
+  await pressButton('Previous month');
+  await fillField('Search stores or items', 'umbrella');
+  await screen.findByText('No matching invoices');
+
+  await pressButton('Clear search');
+
+  expect(await screen.findByText('Book Shop')).toBeOnTheScreen();
+});
+
 test.each([
   ['its day', { date: '2026-10-05' }, 'Mon, Oct 5'],
   ['its period when it has no date', { date: null, periodId: '11509-10' }, 'Sep–Oct 2026 · No date'],

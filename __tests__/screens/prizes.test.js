@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildSampleDraw } from '../../dev/demo/sampleDraws.js';
 import { getInvoiceId } from '../../domain/invoices/invoice.js';
 import { storeDraws } from '../../store/draws/thunks.js';
@@ -38,10 +38,12 @@ describe('Winning Numbers', () => {
     expect(await screen.findByText('The numbers for Sep–Oct 2026 aren’t on this phone yet.')).toBeOnTheScreen();
   });
 
-  test('offers a retry when no draw has been downloaded', async () => {
-    await renderApp({ route, draws: [] });
+  test('says why a retry downloaded no draw', async () => {
+    await renderApp({ route, draws: [], isOnline: false });
 
-    expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+    await pressButton('Try again');
+
+    expect(await screen.findByText(/^Can’t reach Piaoji/)).toBeOnTheScreen();
   });
 });
 
@@ -70,6 +72,16 @@ describe('Wins', () => {
     await pressButton('Mark as claimed');
 
     expect(await screen.findByText('Claimed NT$1,000')).toBeOnTheScreen();
+  });
+
+  test('claims only one win on a double tap', async () => {
+    await renderApp({ route: '/wins', invoices: [WINNING_INVOICE, buildInvoice({ number: buildWinningNumber(3) })] });
+    const buttons = await screen.findAllByRole('button', { name: 'Mark as claimed' });
+
+    buttons.forEach((button) => fireEvent.press(button));
+    await pressButton('Undo');
+
+    expect(await screen.findByText('NT$1,200')).toBeOnTheScreen();
   });
 
   test('does not count a match on a void invoice', async () => {

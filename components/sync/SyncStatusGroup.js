@@ -35,6 +35,7 @@ export function SyncStatusGroup() {
         <ListRow icon={icon} tone={tone} title={statusText} subtitle={explanation} aria-live="polite" />
         <ListRow
           icon="refresh-outline"
+          tone="neutral"
           title={t('syncNow')}
           hasChevron={false}
           isDisabled={!canSync}

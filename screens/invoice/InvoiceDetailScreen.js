@@ -22,9 +22,11 @@ export function InvoiceDetailScreen() {
   const { t } = useTranslation('invoice');
   const dispatch = useDispatch();
   const { showUndo, showError, showMessage } = useToast();
-  const { invoice, status, retry } = useInvoice(useLocalSearchParams().id);
-  const [isCorrecting, setIsCorrecting] = useState(false);
+  const { invoice: storedInvoice, status, retry } = useInvoice(useLocalSearchParams().id);
+  const [invoiceToCorrect, setInvoiceToCorrect] = useState(null);
   const [isDeleting, setIsDeleting] = useState(false);
+  // A corrected number deletes the stored invoice before the route has the new ID.
+  const invoice = storedInvoice ?? invoiceToCorrect;
 
   async function handleDelete() {
     setIsDeleting(true);
@@ -39,7 +41,7 @@ export function InvoiceDetailScreen() {
   }
 
   function handleCorrected({ invoice: correctedInvoice, isDuplicate }) {
-    setIsCorrecting(false);
+    setInvoiceToCorrect(null);
     router.setParams({ id: correctedInvoice.id });
     showMessage(t(isDuplicate ? 'correction.merged' : 'correction.saved'));
   }
@@ -51,7 +53,7 @@ export function InvoiceDetailScreen() {
   const actions = (
     <>
       {CORRECTABLE_SOURCES.includes(invoice.source) && (
-        <IconButton icon="create-outline" label={t('correction.title')} onPress={() => setIsCorrecting(true)} />
+        <IconButton icon="create-outline" label={t('correction.title')} onPress={() => setInvoiceToCorrect(invoice)} />
       )}
       <IconButton
         icon="trash-outline"
@@ -71,10 +73,10 @@ export function InvoiceDetailScreen() {
       <InvoiceFacts invoice={invoice} />
       <NoteForm invoice={invoice} />
       <CorrectionSheet
-        isVisible={isCorrecting}
+        isVisible={invoiceToCorrect !== null}
         invoice={invoice}
         onCorrected={handleCorrected}
-        onClose={() => setIsCorrecting(false)}
+        onClose={() => setInvoiceToCorrect(null)}
       />
     </Screen>
   );

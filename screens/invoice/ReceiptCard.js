@@ -81,7 +81,9 @@ export function ReceiptCard({ invoice }) {
           {t('total')}
         </Text>
         {invoice.amount === null ? (
-          <Text color="secondary">{t('notRecorded')}</Text>
+          <Text color="secondary" align="right" style={styles.label}>
+            {t('notRecorded')}
+          </Text>
         ) : (
           <Text variant="headline">{formatMoney(invoice.amount, invoice.currency)}</Text>
         )}

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { RADII, SPACING } from '../../constants/layout.js';
-import { useIsTallWindow } from './useIsTallWindow.js';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow.js';
 
 function Key(props) {
   const isTallWindow = useIsTallWindow();

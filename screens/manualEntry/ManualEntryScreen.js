@@ -9,9 +9,8 @@ import { FormField } from '../../components/FormField.js';
 import { InvoiceFields } from '../../components/InvoiceFields.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
-import { isEligibleWin } from '../../domain/claims.js';
 import { createInvoiceFormSchema, getInvoiceFormValues } from '../../domain/invoiceForm.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
+import { useSaveReporter } from '../../hooks/useSaveReporter.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToday } from '../../hooks/useToday.js';
 import { saveInvoice } from '../../store/invoices/thunks.js';
@@ -24,10 +23,12 @@ const MODES = ['save', 'check'];
 export function ManualEntryScreen() {
   const { t } = useTranslation('manualEntry');
   const dispatch = useDispatch();
-  const playFeedback = useFeedback();
+  const reportSave = useSaveReporter();
   const params = useLocalSearchParams();
   const [mode, setMode] = useState(params.mode === 'check' ? 'check' : 'save');
   const [saveResult, setSaveResult] = useState(null);
+  // Set while the user saves a match from Check only, which resumes at this period afterwards.
+  const [checkedPeriodId, setCheckedPeriodId] = useState(null);
 
   const form = useSchemaForm({
     schema: createInvoiceFormSchema(useToday()),
@@ -36,17 +37,24 @@ export function ManualEntryScreen() {
       const result = await dispatch(saveInvoice({ ...draft, source: 'manual' }));
       Keyboard.dismiss();
       setSaveResult(result);
-      if (isEligibleWin(result.invoice)) playFeedback('win');
+      reportSave(result);
     },
   });
 
   function closeSaveResult() {
     setSaveResult(null);
     form.reset();
+    if (checkedPeriodId) setMode('check');
+  }
+
+  function selectMode(selectedMode) {
+    setCheckedPeriodId(null);
+    setMode(selectedMode);
   }
 
   function enterFullNumber(periodId) {
     form.setValue('periodId', periodId);
+    setCheckedPeriodId(periodId);
     setMode('save');
   }
 
@@ -58,10 +66,14 @@ export function ManualEntryScreen() {
       <SegmentedControl
         options={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
         value={mode}
-        onChange={setMode}
+        onChange={selectMode}
       />
       {mode === 'check' ? (
-        <DrawsContent>{(draws) => <QuickCheck draws={draws} onEnterFullNumber={enterFullNumber} />}</DrawsContent>
+        <DrawsContent>
+          {(draws) => (
+            <QuickCheck draws={draws} initialPeriodId={checkedPeriodId} onEnterFullNumber={enterFullNumber} />
+          )}
+        </DrawsContent>
       ) : (
         <>
           <InvoiceFields form={form} />

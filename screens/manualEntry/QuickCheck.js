@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -6,66 +5,30 @@ import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
-import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { RADII, SPACING } from '../../constants/layout.js';
-import { useTheme } from '../../contexts/ThemeContext.js';
+import { SPACING } from '../../constants/layout.js';
 import { findPossibleMatches } from '../../domain/prizes.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToday } from '../../hooks/useToday.js';
 import { OutdatedDrawsBanner } from '../prizes/OutdatedDrawsBanner.js';
+import { DigitBoxes } from './DigitBoxes.js';
 import { Keypad } from './Keypad.js';
 import { QuickCheckResult } from './QuickCheckResult.js';
-import { useIsTallWindow } from './useIsTallWindow.js';
 
 const DIGIT_COUNT = 3;
-const LARGE_DIGIT_BOX = { width: 72, height: 84, fontSize: 48 };
-const SMALL_DIGIT_BOX = { width: 52, height: 48, fontSize: 30 };
-
-function DigitBoxes({ digits, isMatch }) {
-  const { colors, tones } = useTheme();
-  const { fontSize, ...boxSize } = useIsTallWindow() ? LARGE_DIGIT_BOX : SMALL_DIGIT_BOX;
-  return (
-    <Row accessible aria-label={digits} gap={10}>
-      {range(DIGIT_COUNT).map((index) => (
-        <View
-          key={index}
-          style={[
-            styles.digitBox,
-            boxSize,
-            {
-              backgroundColor: isMatch ? tones.gold.tint : colors.inset,
-              borderColor: index === digits.length ? colors.accent : 'transparent',
-            },
-          ]}
-        >
-          <Text
-            isMonospace
-            weight="400"
-            color={isMatch ? 'goldText' : 'text'}
-            allowFontScaling={false}
-            style={{ fontSize, lineHeight: fontSize * 1.25 }}
-          >
-            {digits[index]}
-          </Text>
-        </View>
-      ))}
-    </Row>
-  );
-}
 
 /** Checks the last 3 digits against the selected draw, and against any other draw that can still be claimed. */
-export function QuickCheck({ draws, onEnterFullNumber }) {
+export function QuickCheck({ draws, initialPeriodId, onEnterFullNumber }) {
   const { t } = useTranslation('manualEntry');
   const { formatPeriod } = useFormatters();
   const playFeedback = useFeedback();
   const today = useToday();
   const [digits, setDigits] = useState('');
-  const [drawIndex, setDrawIndex] = useState(0);
+  const [periodId, setPeriodId] = useState(initialPeriodId);
   const [isPickingPeriod, setIsPickingPeriod] = useState(false);
-  const drawPeriod = draws[drawIndex];
+  const drawPeriod = draws.find(({ id }) => id === periodId) ?? draws[0];
   const otherDraw = draws.find(({ id, claimEnd }) => id !== drawPeriod.id && claimEnd >= today);
   const isComplete = digits.length === DIGIT_COUNT;
   const matches = isComplete ? findPossibleMatches(digits, drawPeriod) : [];
@@ -85,19 +48,19 @@ export function QuickCheck({ draws, onEnterFullNumber }) {
         <OutdatedDrawsBanner latestDraw={draws[0]} />
         <Card isCompact style={styles.digitCard}>
           <Touchable hitSlop={14} onPress={() => setIsPickingPeriod(true)} style={styles.periodButton}>
-            <Text variant="footnote" color="secondary">
+            <Text variant="footnote" color="secondary" style={styles.prompt}>
               {t('check.prompt', { period: formatPeriod(drawPeriod.id) })}
             </Text>
             <Icon name="caret-down" size={12} color="secondary" />
           </Touchable>
-          <DigitBoxes digits={digits} isMatch={matches.length > 0} />
+          <DigitBoxes digits={digits} boxCount={DIGIT_COUNT} isMatch={matches.length > 0} />
         </Card>
         {hasOtherMatch && (
           <Banner
             tone="gold"
             icon="sparkles"
             message={t('check.otherPeriod', { period: formatPeriod(otherDraw.id) })}
-            action={{ label: t('check.showOtherPeriod'), onPress: () => setDrawIndex(draws.indexOf(otherDraw)) }}
+            action={{ label: t('check.showOtherPeriod'), onPress: () => setPeriodId(otherDraw.id) }}
           />
         )}
         {isComplete && (
@@ -113,9 +76,9 @@ export function QuickCheck({ draws, onEnterFullNumber }) {
       <OptionSheet
         isVisible={isPickingPeriod}
         title={t('check.choosePeriod')}
-        options={draws.map(({ id }, index) => ({ value: index, label: formatPeriod(id) }))}
-        value={drawIndex}
-        onSelect={setDrawIndex}
+        options={draws.map(({ id }) => ({ value: id, label: formatPeriod(id) }))}
+        value={drawPeriod.id}
+        onSelect={setPeriodId}
         onClose={() => setIsPickingPeriod(false)}
       />
     </View>
@@ -129,10 +92,5 @@ const styles = StyleSheet.create({
   displayContent: { gap: SPACING.sm },
   digitCard: { alignItems: 'center', gap: SPACING.sm },
   periodButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  digitBox: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.button,
-    borderWidth: 2,
-  },
+  prompt: { flexShrink: 1 },
 });

@@ -1,17 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
-import { ListGroupItem } from '../../components/ListGroup.js';
 import { MemberGate } from '../../components/MemberGate.js';
 import { openRoute } from '../../components/navigation.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { PullToRefresh } from '../../components/PullToRefresh.js';
 import { QueryContent } from '../../components/QueryContent.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
-import { GUTTER, SPACING } from '../../constants/layout.js';
+import { VirtualListGroup } from '../../components/VirtualListGroup.js';
 import { useToast } from '../../hooks/useToast.js';
 import { useMarkNotificationsReadMutation } from '../../store/notifications/api.js';
 import { selectUser } from '../../store/session/slice.js';
@@ -31,29 +27,23 @@ function NotificationList({ notifications, unreadIds, onRefresh }) {
     openRoute(url);
   }
 
+  const header = (
+    <>
+      <OfflineBanner message={t('offline')} />
+      <SectionHeader
+        title={hasUnread ? t('unreadCount', { unreadCount: unreadIds.length }) : t('allRead')}
+        action={hasUnread && { label: t('markAllRead'), onPress: () => markRead(unreadIds).unwrap().catch(showError) }}
+      />
+    </>
+  );
+
   return (
-    <FlashList
+    <VirtualListGroup
       data={notifications}
       keyExtractor={({ id }) => String(id)}
-      renderItem={({ item, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === notifications.length - 1}>
-          <NotificationRow notification={item} onOpen={(url) => openSubject(item, url)} />
-        </ListGroupItem>
-      )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <OfflineBanner message={t('offline')} />
-          <SectionHeader
-            title={hasUnread ? t('unreadCount', { unreadCount: unreadIds.length }) : t('allRead')}
-            action={
-              hasUnread && { label: t('markAllRead'), onPress: () => markRead(unreadIds).unwrap().catch(showError) }
-            }
-          />
-        </View>
-      }
-      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      renderRow={(item) => <NotificationRow notification={item} onOpen={(url) => openSubject(item, url)} />}
+      header={header}
+      onRefresh={onRefresh}
     />
   );
 }
@@ -92,8 +82,3 @@ export function NotificationsScreen() {
     </MemberGate>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
-});

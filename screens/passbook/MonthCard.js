@@ -1,16 +1,15 @@
-import { compact, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
+import { SpendingTotal } from '../../components/SpendingTotal.js';
 import { SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { addMonths, countDaysBetween, getMonthKey } from '../../domain/dates.js';
 import { summarizeInvoices } from '../../domain/invoices/totals.js';
 import { getDrawDate, getNextDrawPeriodId } from '../../domain/periods.js';
-import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToday } from '../../hooks/useToday.js';
 import { MonthPicker } from './MonthPicker.js';
 
@@ -19,20 +18,22 @@ const TREND_HEIGHT = 40;
 const BAR_WIDTH = 6;
 const EMPTY_SUMMARY = summarizeInvoices([]);
 
-/** Bars for the totals of the months up to `monthKey`. The oldest bars are clipped when space is short. */
+/** Bars for the totals of the months up to `monthKey`. The oldest bars wrap out of view when space is short. */
 function TrendBars({ monthKey, monthSummaries }) {
   const { colors } = useTheme();
   const totals = range(TREND_MONTH_COUNT).map((index) => monthSummaries[addMonths(monthKey, -index)]?.total ?? 0);
   const maxTotal = Math.max(...totals, 1);
+  const heights = totals.map((total) => Math.max(BAR_WIDTH, (total / maxTotal) * TREND_HEIGHT));
   return (
     <View aria-hidden style={styles.trend}>
-      {totals.map((total, index) => (
+      {heights.map((height, index) => (
         <View
           key={index}
           style={[
             styles.bar,
             {
-              height: Math.max(BAR_WIDTH, (total / maxTotal) * TREND_HEIGHT),
+              height,
+              marginTop: TREND_HEIGHT - height,
               backgroundColor: index === 0 ? colors.accent : colors.accentTint,
             },
           ]}
@@ -49,32 +50,26 @@ function describeChange(t, total, previousTotal) {
   return t(percent > 0 ? 'moreThanLastMonth' : 'lessThanLastMonth', { percent: Math.abs(percent) });
 }
 
-export function MonthCard({ monthKey, monthSummaries, onSelectMonth }) {
+export function MonthCard({ monthKey, monthSummaries }) {
   const { t } = useTranslation('passbook');
-  const { formatMoney } = useFormatters();
   const today = useToday();
-  const { count, total, foreignTotals } = monthSummaries[monthKey] ?? EMPTY_SUMMARY;
+  const summary = monthSummaries[monthKey] ?? EMPTY_SUMMARY;
   const daysToDraw = countDaysBetween(today, getDrawDate(getNextDrawPeriodId(today)));
   // A month in progress is not comparable with a whole one.
   const change =
-    monthKey < getMonthKey(today) && describeChange(t, total, monthSummaries[addMonths(monthKey, -1)]?.total);
-  const foreignAmounts = Object.entries(foreignTotals).map(([currency, amount]) =>
-    t('plusForeign', { amount: formatMoney(amount, currency) }),
-  );
+    monthKey < getMonthKey(today) && describeChange(t, summary.total, monthSummaries[addMonths(monthKey, -1)]?.total);
 
   return (
     <Card style={styles.card}>
       <Row gap={SPACING.sm} justify="space-between" style={styles.topRow}>
-        <MonthPicker monthKey={monthKey} monthSummaries={monthSummaries} onSelectMonth={onSelectMonth} />
+        <MonthPicker monthKey={monthKey} />
         <Badge tone="accent" label={daysToDraw === 0 ? t('drawToday') : t('drawInDays', { count: daysToDraw })} />
       </Row>
-      <Row>
-        <Text variant="display">{formatMoney(total)}</Text>
-        <TrendBars monthKey={monthKey} monthSummaries={monthSummaries} />
-      </Row>
-      <Text variant="caption" color="secondary">
-        {compact([t('invoiceCount', { count }), change, ...foreignAmounts]).join(' · ')}
-      </Text>
+      <SpendingTotal
+        summary={summary}
+        remark={change}
+        badge={<TrendBars monthKey={monthKey} monthSummaries={monthSummaries} />}
+      />
     </Card>
   );
 }
@@ -85,8 +80,8 @@ const styles = StyleSheet.create({
   trend: {
     flex: 1,
     flexDirection: 'row-reverse',
-    alignItems: 'flex-end',
-    gap: 4,
+    flexWrap: 'wrap',
+    columnGap: 4,
     height: TREND_HEIGHT,
     overflow: 'hidden',
   },

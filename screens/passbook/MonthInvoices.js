@@ -1,12 +1,14 @@
 import { useScrollToTop } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { DataBanners } from '../../components/DataBanners.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { InvoiceList } from '../../components/InvoiceList.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useMonthInvoices } from '../../hooks/useMonthInvoices.js';
+import { selectPassbookMonthKey } from '../../store/passbook.js';
 import { RejectedCodeNotice } from '../barcode/RejectedCodeNotice.js';
 import { DrawSummaryCard } from '../prizes/DrawSummaryCard.js';
 import { ReminderPrompt } from '../prizes/ReminderPrompt.js';
@@ -23,10 +25,8 @@ function EmptyMonth({ status, retry }) {
   );
 }
 
-/** Shows the newest month that has invoices, until the user picks another. */
 export function MonthInvoices({ monthSummaries }) {
-  const [selectedMonthKey, setSelectedMonthKey] = useState(null);
-  const monthKey = selectedMonthKey ?? Object.keys(monthSummaries).sort().at(-1);
+  const monthKey = useSelector(selectPassbookMonthKey) ?? Object.keys(monthSummaries).sort().at(-1);
   const { invoices, status, retry } = useMonthInvoices([monthKey]);
   const refreshPassbook = usePassbookRefresh();
   const listRef = useRef(null);
@@ -37,7 +37,7 @@ export function MonthInvoices({ monthSummaries }) {
       <DataBanners />
       <RejectedCodeNotice />
       <DrawSummaryCard />
-      <MonthCard monthKey={monthKey} monthSummaries={monthSummaries} onSelectMonth={setSelectedMonthKey} />
+      <MonthCard monthKey={monthKey} monthSummaries={monthSummaries} />
       <WinsBanner />
       <ReminderPrompt />
     </>

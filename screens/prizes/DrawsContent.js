@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { selectDraws, selectDrawsStatus } from '../../store/draws/slice.js';
-import { refreshDraws } from '../../store/draws/thunks.js';
+import { useDrawsRefresh } from './useDrawsRefresh.js';
 
 const LATEST_DRAW_COUNT = 2;
 
 /** Renders `children(draws)` with the two latest draws, or the state of their first download. */
 export function DrawsContent({ children }) {
   const { t } = useTranslation('prizes');
-  const dispatch = useDispatch();
+  const requestDraws = useDrawsRefresh();
   const draws = useSelector(selectDraws);
   const status = useSelector(selectDrawsStatus);
   if (draws.length > 0) return children(draws.slice(0, LATEST_DRAW_COUNT));
@@ -21,7 +21,7 @@ export function DrawsContent({ children }) {
       illustration={{ icon: 'cloud-offline', tone: 'orange' }}
       title={t('numbers.missingTitle')}
       message={t('numbers.missingMessage')}
-      action={{ label: t('common:retry'), icon: 'refresh', onPress: () => dispatch(refreshDraws()) }}
+      action={{ label: t('common:retry'), icon: 'refresh', onPress: requestDraws }}
     />
   );
 }

@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { getLastDrawnPeriodId } from '../../domain/periods.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToday } from '../../hooks/useToday.js';
-import { refreshDraws } from '../../store/draws/thunks.js';
+import { useDrawsRefresh } from './useDrawsRefresh.js';
 
 /** Warns when a draw has taken place since `latestDraw`, the newest one on the device. */
 export function OutdatedDrawsBanner({ latestDraw }) {
   const { t } = useTranslation('prizes');
   const { formatPeriod } = useFormatters();
-  const dispatch = useDispatch();
+  const requestDraws = useDrawsRefresh();
   const lastDrawnPeriodId = getLastDrawnPeriodId(useToday());
   if (latestDraw.id >= lastDrawnPeriodId) return null;
 
@@ -19,7 +18,7 @@ export function OutdatedDrawsBanner({ latestDraw }) {
       tone="orange"
       icon="cloud-offline-outline"
       message={t('numbers.outdated', { period: formatPeriod(lastDrawnPeriodId) })}
-      action={{ label: t('common:retry'), onPress: () => dispatch(refreshDraws()) }}
+      action={{ label: t('common:retry'), onPress: requestDraws }}
     />
   );
 }

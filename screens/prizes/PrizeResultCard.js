@@ -4,6 +4,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CardHeading } from '../../components/CardHeading.js';
 import { Text } from '../../components/Text.js';
+import { OUTCOME_STYLES } from '../../constants/outcomes.js';
 import { getClaim, getIneligibleReason, getInvoiceOutcome, isCloudInvoice } from '../../domain/claims.js';
 import { getTaipeiDate } from '../../domain/dates.js';
 import { getDrawDate } from '../../domain/periods.js';
@@ -14,19 +15,10 @@ import { ClaimGuide } from './ClaimGuide.js';
 import { useClaimToggle } from './useClaimToggle.js';
 import { usePrizeTexts } from './usePrizeTexts.js';
 
-const OUTCOME_TILES = {
-  pending: { icon: 'hourglass-outline', tone: 'accent' },
-  unchecked: { icon: 'cloud-download-outline', tone: 'orange' },
-  cloudUnchecked: { icon: 'cloud-outline', tone: 'orange' },
-  noWin: { icon: 'remove-circle-outline', tone: 'neutral' },
-  void: { icon: 'ban-outline', tone: 'red' },
-  donated: { icon: 'heart-outline', tone: 'pink' },
-};
-
 function UnclaimedPrize({ invoice, claim, hasClaimButton }) {
   const { t } = useTranslation('prizes');
   const { describePrize } = usePrizeTexts();
-  const { markClaimed } = useClaimToggle(invoice);
+  const { markClaimed } = useClaimToggle();
   return (
     <Card tone="gold">
       <CardHeading icon="trophy" tone="prize" titleVariant="headline" title={describePrize(invoice)} />
@@ -38,7 +30,7 @@ function UnclaimedPrize({ invoice, claim, hasClaimButton }) {
           variant="card"
           icon="checkmark-circle-outline"
           label={t('markClaimed')}
-          onPress={markClaimed}
+          onPress={() => markClaimed(invoice)}
         />
       )}
     </Card>
@@ -49,15 +41,15 @@ function ClosedPrize({ invoice, claim }) {
   const { t } = useTranslation('prizes');
   const { formatDate } = useFormatters();
   const { describePrize } = usePrizeTexts();
-  const { markUnclaimed } = useClaimToggle(invoice);
+  const { markUnclaimed } = useClaimToggle();
   const title = describePrize(invoice);
 
   if (claim.status === 'claimed') {
     const date = formatDate(getTaipeiDate(Date.parse(invoice.claimedAt)));
     return (
       <Card isCompact>
-        <CardHeading icon="checkmark-circle" tone="green" title={title} subtitle={t('claimedOn', { date })} />
-        <Button isCompact variant="secondary" label={t('markUnclaimed')} onPress={markUnclaimed} />
+        <CardHeading {...OUTCOME_STYLES.claimed} title={title} subtitle={t('claimedOn', { date })} />
+        <Button isCompact variant="secondary" label={t('markUnclaimed')} onPress={() => markUnclaimed(invoice)} />
       </Card>
     );
   }
@@ -67,7 +59,7 @@ function ClosedPrize({ invoice, claim }) {
       : t(`ineligibleReasons.${getIneligibleReason(invoice)}`);
   return (
     <Card isCompact>
-      <CardHeading icon="trophy-outline" tone="neutral" title={title} subtitle={reason} />
+      <CardHeading {...OUTCOME_STYLES[claim.status]} title={title} subtitle={reason} />
     </Card>
   );
 }
@@ -89,7 +81,7 @@ export function PrizeResultCard({ invoice, hasClaimButton }) {
   return (
     <Card isCompact>
       <CardHeading
-        {...OUTCOME_TILES[outcome]}
+        {...OUTCOME_STYLES[outcome]}
         title={t(`outcomes.${outcome}`)}
         subtitle={t(`explanations.${outcome}`, values)}
       />

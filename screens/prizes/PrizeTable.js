@@ -36,7 +36,7 @@ function PartialMatchRow({ tier }) {
   const { formatMoney } = useFormatters();
   return (
     <Row accessible gap={6} style={styles.partialMatchRow}>
-      <Text>{t(`shortTiers.${tier}`)}</Text>
+      <Text style={styles.tier}>{t(`shortTiers.${tier}`)}</Text>
       <Text variant="footnote" color="secondary" style={styles.rule}>
         {`· ${t('numbers.lastDigits', PRIZE_TIERS[tier])}`}
       </Text>
@@ -72,5 +72,6 @@ export function PrizeTable({ drawPeriod: { special, grand, first, extraSixth } }
 const styles = StyleSheet.create({
   numbers: { alignItems: 'flex-end', gap: SPACING.xs },
   partialMatchRow: { minHeight: HEIGHTS.touchTarget, paddingHorizontal: SPACING.lg },
+  tier: { flexShrink: 1 },
   rule: { flex: 1 },
 });

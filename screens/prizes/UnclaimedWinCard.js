@@ -11,14 +11,12 @@ import { SPACING } from '../../constants/layout.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectSellerResolver } from '../../store/sellers/selectors.js';
 import { ClaimGuide } from './ClaimGuide.js';
-import { useClaimToggle } from './useClaimToggle.js';
 import { usePrizeTexts } from './usePrizeTexts.js';
 
-export function UnclaimedWinCard({ invoice, claim }) {
+export function UnclaimedWinCard({ invoice, claim, onClaim }) {
   const { t } = useTranslation('prizes');
   const { formatInvoiceNumber } = useFormatters();
   const { describePrize } = usePrizeTexts();
-  const { markClaimed } = useClaimToggle(invoice);
   const { storeName } = useSelector(selectSellerResolver)(invoice);
 
   return (
@@ -39,7 +37,7 @@ export function UnclaimedWinCard({ invoice, claim }) {
         variant="secondary"
         icon="checkmark-circle-outline"
         label={t('markClaimed')}
-        onPress={markClaimed}
+        onPress={onClaim}
       />
     </Card>
   );

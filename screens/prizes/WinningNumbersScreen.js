@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { Text } from '../../components/Text.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { refreshDraws } from '../../store/draws/thunks.js';
 import { ExtraNumbersCard } from '../rewards/ExtraNumbersCard.js';
 import { ClaimWindowCard } from './ClaimWindowCard.js';
 import { DrawsContent } from './DrawsContent.js';
 import { DrawSummaryCard } from './DrawSummaryCard.js';
 import { OutdatedDrawsBanner } from './OutdatedDrawsBanner.js';
 import { PrizeTable } from './PrizeTable.js';
+import { useDrawsRefresh } from './useDrawsRefresh.js';
 
 function LatestDraws({ draws }) {
   const { t } = useTranslation('prizes');
@@ -42,7 +41,7 @@ function LatestDraws({ draws }) {
 
 export function WinningNumbersScreen() {
   const { t } = useTranslation('prizes');
-  const dispatch = useDispatch();
+  const requestDraws = useDrawsRefresh();
   return (
     <Screen
       title={t('numbers.title')}
@@ -53,7 +52,7 @@ export function WinningNumbersScreen() {
           onPress={() => router.navigate('/manual-entry?mode=check')}
         />
       }
-      onRefresh={() => dispatch(refreshDraws())}
+      onRefresh={requestDraws}
     >
       <DrawsContent>{(draws) => <LatestDraws draws={draws} />}</DrawsContent>
     </Screen>

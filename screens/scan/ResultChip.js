@@ -1,26 +1,17 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Chevron } from '../../components/Chevron.js';
 import { GlassSurface } from '../../components/GlassSurface.js';
 import { Icon } from '../../components/Icon.js';
 import { Text } from '../../components/Text.js';
 import { RADII, SPACING } from '../../constants/layout.js';
+import { OUTCOME_STYLES } from '../../constants/outcomes.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { getDrawDate } from '../../domain/periods.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useInvoice } from '../../hooks/useInvoice.js';
-
-const ICONS = {
-  win: 'trophy',
-  noWin: 'checkmark-circle-outline',
-  pending: 'hourglass-outline',
-  unchecked: 'cloud-offline-outline',
-  duplicate: 'copy-outline',
-  claimed: 'checkmark-done-outline',
-  expired: 'time-outline',
-  ineligible: 'alert-circle-outline',
-};
+import { usePrizeTexts } from '../prizes/usePrizeTexts.js';
 
 function openInvoice({ id }) {
   router.navigate(`/invoice/${id}`);
@@ -29,26 +20,25 @@ function openInvoice({ id }) {
 /** A prize outranks "already saved", which outranks every other outcome. */
 function useResultLabels({ invoice, outcome, isDuplicate }) {
   const { t } = useTranslation('scan');
-  const { formatInvoiceNumber, formatMoney, formatMonthDay } = useFormatters();
+  const { formatInvoiceNumber, formatMonthDay } = useFormatters();
+  const { describePrize } = usePrizeTexts();
   const number = formatInvoiceNumber(invoice.number);
-  if (outcome === 'win') {
-    const title = `${t(`common:tiers.${invoice.prizeTier}`)} ${formatMoney(invoice.prizeAmount)}`;
-    return { number, icon: ICONS.win, title, note: t(isDuplicate ? 'outcomes.duplicate' : 'notes.win') };
+  const { icon } = OUTCOME_STYLES[outcome];
+  if (outcome === 'unclaimed') {
+    return { number, icon, title: describePrize(invoice), note: t(isDuplicate ? 'outcomes.duplicate' : 'notes.win') };
   }
-  if (isDuplicate)
-    return { number, icon: ICONS.duplicate, title: t('outcomes.duplicate'), note: t(`outcomes.${outcome}`) };
+  const title = t([`outcomes.${outcome}`, `prizes:outcomes.${outcome}`]);
+  if (isDuplicate) return { number, icon: 'copy-outline', title: t('outcomes.duplicate'), note: title };
   const note = t([`notes.${outcome}`, 'notes.saved'], { date: formatMonthDay(getDrawDate(invoice.periodId)) });
-  return { number, icon: ICONS[outcome], title: t(`outcomes.${outcome}`), note };
+  return { number, icon, title, note };
 }
 
 function LatestResultChip({ result }) {
   const { colors } = useTheme();
   const { number, icon, title, note } = useResultLabels(result);
-  const isWin = result.outcome === 'win';
+  const isWin = result.outcome === 'unclaimed';
   const color = isWin ? 'onGold' : 'text';
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <GlassSurface
@@ -69,7 +59,7 @@ function LatestResultChip({ result }) {
           </Text>
         </View>
       </View>
-      <Icon name="chevron-forward" size={18} color={color} />
+      <Chevron color={color} />
     </GlassSurface>
   );
 }
@@ -81,13 +71,13 @@ function EarlierResultChip({ result, depth }) {
       onPress={() => openInvoice(result.invoice)}
       style={[styles.earlier, { marginHorizontal: depth * SPACING.sm }]}
     >
-      <Text variant="footnote" isMonospace>
+      <Text variant="footnote" isMonospace style={styles.number}>
         {number}
       </Text>
       <Text
         variant="footnote"
         align="right"
-        color={result.outcome === 'win' ? 'goldText' : 'secondary'}
+        color={result.outcome === 'unclaimed' ? 'goldText' : 'secondary'}
         numberOfLines={1}
         style={styles.text}
       >
@@ -99,9 +89,6 @@ function EarlierResultChip({ result, depth }) {
 
 /** @param depth 0 for the latest result. Older chips are smaller. */
 export function ResultChip({ result, depth }) {
-  const { invoice, status } = useInvoice(result.invoice.id);
-  const isDeleted = status === 'ready' && invoice === null;
-  if (isDeleted) return null;
   return depth === 0 ? <LatestResultChip result={result} /> : <EarlierResultChip result={result} depth={depth} />;
 }
 
@@ -109,5 +96,6 @@ const styles = StyleSheet.create({
   latest: { minHeight: 68 },
   earlier: { borderRadius: RADII.button },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  number: { flexShrink: 1 },
   text: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,18 +8,19 @@ import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { TorchButton } from '../../components/TorchButton.js';
 import { RADII, SPACING } from '../../constants/layout.js';
-import { computeTally } from '../../domain/scan/scanOutcome.js';
+import { sumPrizes } from '../../domain/claims.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 
 function Tally({ results }) {
   const { t } = useTranslation('scan');
   const { formatMoney } = useFormatters();
-  const { invoiceCount, prizeTotal } = computeTally(results);
+  const distinctResults = uniqBy(results, ({ invoice }) => invoice.id);
+  const prizeTotal = sumPrizes(distinctResults.filter(({ outcome }) => outcome === 'unclaimed'));
   const hasPrize = prizeTotal > 0;
   return (
     <GlassSurface style={styles.tally} onPress={hasPrize ? () => router.navigate('/wins') : undefined}>
       <Text variant="section" isNumeric>
-        {t('tally.count', { count: invoiceCount })}
+        {t('tally.count', { count: distinctResults.length })}
       </Text>
       {hasPrize && (
         <Text variant="section" color="goldText" isNumeric>

@@ -2,33 +2,29 @@ import { omit } from 'es-toolkit';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../contexts/ServicesContext.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
-import { saveScannedInvoice } from '../../store/scan/thunks.js';
-
-// A stored win sounds like a win again: after a draw, users rescan their pile to find the winning paper.
-function getFeedbackName({ outcome, isDuplicate }) {
-  if (outcome === 'win') return 'win';
-  return isDuplicate ? 'duplicate' : 'scan';
-}
+import { useSaveReporter } from '../../hooks/useSaveReporter.js';
+import { saveInvoice } from '../../store/invoices/thunks.js';
+import { useCurrentResults } from './useCurrentResults.js';
 
 /** Saves scanned drafts, and reports each only after its write. `results` are newest first. */
 export function useScanResults() {
   const dispatch = useDispatch();
   const { haptics } = useServices();
-  const playFeedback = useFeedback();
-  const [results, setResults] = useState([]);
+  const reportSave = useSaveReporter();
+  const [savedResults, setSavedResults] = useState([]);
+  const results = useCurrentResults(savedResults);
   const [failedDraftsByNumber, setFailedDraftsByNumber] = useState({});
   const failedDrafts = Object.values(failedDraftsByNumber);
 
   function reportResult(result) {
-    setResults((current) => [{ ...result, key: current.length }, ...current]);
-    playFeedback(getFeedbackName(result));
+    setSavedResults((current) => [{ ...result, key: current.length }, ...current]);
+    reportSave(result);
   }
 
   /** Resolves to the result, or to null after recording a failure. */
   async function saveDraft(draft) {
     try {
-      const result = await dispatch(saveScannedInvoice(draft));
+      const result = await dispatch(saveInvoice(draft));
       setFailedDraftsByNumber((current) => omit(current, [draft.number]));
       return result;
     } catch {

@@ -1,18 +1,5 @@
-import { getTaipeiDate } from '../../domain/dates.js';
-import { getScanOutcome } from '../../domain/scan/scanOutcome.js';
 import { readPhotoText } from '../../domain/scan/textSession.js';
 import { sendRequest } from '../api.js';
-import { selectDraw } from '../draws/slice.js';
-import { saveInvoice } from '../invoices/thunks.js';
-
-/** Resolves to `{ invoice, isDuplicate, outcome }` after the write. */
-export function saveScannedInvoice(draft) {
-  return async (dispatch, getState) => {
-    const { invoice, isDuplicate } = await dispatch(saveInvoice(draft));
-    const drawPeriod = selectDraw(getState(), invoice.periodId);
-    return { invoice, isDuplicate, outcome: getScanOutcome(invoice, drawPeriod, getTaipeiDate(Date.now())) };
-  };
-}
 
 /** Uploads `photo` for text recognition. Resolves to `{ draft }` or `{ error }`. */
 export function recognizePhotoOnServer(photo) {
