@@ -1,8 +1,9 @@
 // A period covers two months. Its ID is the ROC year and both months: "11509-10".
-import { addDays, addMonths, getMonthKey, getWeekday, ROC_YEAR_OFFSET } from './dates.js';
+import { addDays, addMonths, getMonthKey, getTaipeiTimestamp, getWeekday, ROC_YEAR_OFFSET } from './dates.js';
 
 export const PERIOD_ID_PATTERN = /^\d{3}(01-02|03-04|05-06|07-08|09-10|11-12)$/;
 
+const DRAW_HOUR = 13;
 const DAYS_TO_MONDAY_BY_WEEKDAY = { 6: 2, 0: 1 };
 
 /** Returns the ID of the period that contains the 1-based `month` of `rocYear`. */
@@ -35,6 +36,11 @@ export function addPeriods(periodId, periodCount) {
 export function getDrawDate(periodId) {
   const [, lastMonthKey] = getPeriodMonthKeys(periodId);
   return `${addMonths(lastMonthKey, 1)}-25`;
+}
+
+/** Returns the Unix time in milliseconds at which the draw begins. Its numbers are published within about an hour. */
+export function getDrawTimestamp(periodId) {
+  return getTaipeiTimestamp(getDrawDate(periodId), DRAW_HOUR);
 }
 
 /** Returns the period whose draw is the next one on or after `today`. */

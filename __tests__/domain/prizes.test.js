@@ -38,6 +38,10 @@ test.each([
   expect(checkPrize({ number: 'AB12345678', periodId: DRAW.id }, undefined, today).prizeStatus).toBe(expectedStatus);
 });
 
+test('checks a draft that has a date but no period', () => {
+  expect(checkPrize({ number: 'AB12345678', date: '2024-12-31' }, DRAW).prizeTier).toBe('special');
+});
+
 test('ignores the numbers of another period', () => {
   expect(checkPrize({ number: 'AB12345678', periodId: '11401-02' }, DRAW).prizeStatus).toBe('pending');
 });

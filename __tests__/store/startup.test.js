@@ -1,14 +1,16 @@
 import { jest } from '@jest/globals';
+import { noop } from 'es-toolkit';
 import { createFakeAppState } from '../../dev/fakes/appState.js';
 import { createFakeNetwork } from '../../dev/fakes/network.js';
 import { createFakeSecureStore } from '../../dev/fakes/secureStore.js';
 import { createFakeStorage } from '../../dev/fakes/storage.js';
 import { createAppStore } from '../../store/createAppStore.js';
+import { storeDraws } from '../../store/draws/thunks.js';
 import { saveInvoice } from '../../store/invoices/thunks.js';
 import { startSession } from '../../store/session/thunks.js';
 import { selectStartupStatus, startApp } from '../../store/startup.js';
 import { selectSyncState } from '../../store/sync/slice.js';
-import { buildDraft } from '../support/testStore.js';
+import { buildDraft, TEST_DRAW } from '../support/testStore.js';
 
 const MINUTE_MS = 60_000;
 const NOW = '2026-10-06T00:00:00.000Z';
@@ -94,6 +96,23 @@ describe('a guest', () => {
 
   test('sends nothing after scanning a current invoice', async () => {
     expect(await recordRequests(scanInvoice())).toEqual([]);
+  });
+});
+
+describe('an app that stays open on the day of a draw', () => {
+  beforeEach(async () => {
+    jest.setSystemTime(Date.parse('2026-11-25T12:00:00+08:00'));
+    await recordRequests(({ appState }) => appState.setIsActive(true));
+  });
+
+  test('fetches the draws every minute from 13:00', async () => {
+    expect(await recordRequests(noop, 62 * MINUTE_MS)).toEqual(Array(3).fill('GET /periods/latest'));
+  });
+
+  test('stops once it has the numbers', async () => {
+    await recordRequests(() => store.dispatch(storeDraws([TEST_DRAW])), 60 * MINUTE_MS);
+
+    expect(await recordRequests(noop, 60 * MINUTE_MS)).toEqual([]);
   });
 });
 

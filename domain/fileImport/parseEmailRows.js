@@ -6,6 +6,7 @@ import { createRecordReader } from './createRecordReader.js';
 
 const LEGACY_FIELDS = ['status', 'number', 'date', 'sellerId', 'sellerName', 'carrierName', 'carrierNumber', 'amount'];
 const CURRENT_FIELDS = ['carrierName', 'carrierNumber', 'date', 'sellerId', 'sellerName', 'number', 'amount', 'status'];
+const STATUS_PATTERN = /^\s*已?(開立|作廢|註銷|捐贈)/;
 
 function splitRowType(row) {
   const [typeCell, ...cells] = dropWhile(row.cells, isBlank);
@@ -17,8 +18,7 @@ export function isEmailInvoiceRow(row) {
 }
 
 function buildRecord(cells) {
-  const isLegacy = /開立|作廢|註銷/.test(cells[0]);
-  const fields = isLegacy ? LEGACY_FIELDS : CURRENT_FIELDS;
+  const fields = STATUS_PATTERN.test(cells[0]) ? LEGACY_FIELDS : CURRENT_FIELDS;
   // Surplus cells come from unquoted commas in the seller's name.
   const nameStart = fields.indexOf('sellerName');
   const nameEnd = nameStart + 1 + Math.max(cells.length - fields.length, 0);

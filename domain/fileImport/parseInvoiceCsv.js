@@ -5,8 +5,6 @@ import { parsePortalRows } from './parsePortalRows.js';
 import { isPortalHeader } from './portalColumns.js';
 import { splitRows } from './splitRows.js';
 
-// The e-mail's two header lines, and the portal's two closing notes.
-const BOILERPLATE_PATTERN = /^[\s",;|]*(表頭=|明細=|捐贈或作廢之發票|注意[:：])/;
 const MAX_EXCERPT_LENGTH = 80;
 const LAYOUT_SAMPLE_ROW_COUNT = 1000;
 
@@ -20,8 +18,10 @@ function isTitleRow(row) {
  * @returns `invoices`, as drafts in file order, and `skippedRows`, as `{ rowNumber, reason, text }`.
  */
 export function parseInvoiceCsv(text) {
-  const rows = dropWhile(splitRows(text), isTitleRow).filter((row) => !BOILERPLATE_PATTERN.test(row.text));
-  const isEmail = rows.slice(0, LAYOUT_SAMPLE_ROW_COUNT).some(isEmailInvoiceRow);
+  const rows = dropWhile(splitRows(text), isTitleRow);
+  const sampleRows = rows.slice(0, LAYOUT_SAMPLE_ROW_COUNT);
+  // A portal row starts with the user's name for a carrier, which can be "M".
+  const isEmail = !sampleRows.some(isPortalHeader) && sampleRows.some(isEmailInvoiceRow);
   const { invoices, skippedRows } = isEmail ? parseEmailRows(rows) : parsePortalRows(rows);
   return {
     invoices,

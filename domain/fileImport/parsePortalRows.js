@@ -48,8 +48,9 @@ function parseSection({ headerCells, rows }) {
 
   const invoices = [...invoicesByKey.values()];
   // An invoice that lost a row has no total, which a later import can fill; a wrong one would stay.
-  for (const invoice of invoices)
+  for (const invoice of invoices) {
     invoice.amount = incompleteNumbers.has(invoice.number) ? null : sumItems(invoice.items);
+  }
   return { invoices, skippedRows };
 }
 

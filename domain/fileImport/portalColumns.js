@@ -1,6 +1,7 @@
 import { dropRightWhile } from 'es-toolkit';
+import { findDistrictCode } from '../districts/findDistrictCode.js';
 import { normalizeCode } from '../text.js';
-import { isBlank, parseDecimal, removeNumberFormat } from './cells.js';
+import { isBlank, parseDecimal, parseInvoiceNumber, removeNumberFormat } from './cells.js';
 import { isVoidStatus } from './createRecordReader.js';
 
 /** In the portal's order, without underscores. 發票金額 repeats the item's amount, and is not the invoice's total. */
@@ -22,13 +23,15 @@ const TITLES_BY_FIELD = {
 };
 const FIELDS = Object.keys(TITLES_BY_FIELD);
 const DEFAULT_TITLES = Object.values(TITLES_BY_FIELD);
+const NUMBER_INDEX = FIELDS.indexOf('number');
 const TRAILING_TITLES = DEFAULT_TITLES.slice(FIELDS.indexOf('sellerName'));
 
 const BUYER_ID_PATTERN = /^(0*|\d{5,8})$/;
 const MAX_QUANTITY = 1_000_000;
 
-export function isPortalHeader({ text }) {
-  return text.includes(TITLES_BY_FIELD.number) && text.includes(TITLES_BY_FIELD.date);
+export function isPortalHeader({ text, cells }) {
+  const hasTitles = text.includes(TITLES_BY_FIELD.number) && text.includes(TITLES_BY_FIELD.date);
+  return hasTitles && !cells.some((cell) => parseInvoiceNumber(cell));
 }
 
 function isBuyerId(cell = '') {
@@ -43,22 +46,28 @@ function isBuyerIndex(cells, index, isVoid) {
   return qty !== null && qty < MAX_QUANTITY && unitPrice !== null && amount !== null;
 }
 
+/** Joins the cells over which unquoted commas spread the carrier's name, the first field. */
+function joinCarrierName(cells) {
+  if (parseInvoiceNumber(cells[NUMBER_INDEX])) return cells;
+  const nameCellCount = cells.findIndex((cell) => parseInvoiceNumber(cell)) - NUMBER_INDEX + 1;
+  return nameCellCount > 1 ? [cells.slice(0, nameCellCount).join(), ...cells.slice(nameCellCount)] : cells;
+}
+
+/** Both fields can hold commas. The address starts at the last cell that names a district, or is the last cell. */
+function readSellerFields(cells) {
+  const districtIndex = cells.length > 2 ? cells.findLastIndex((cell) => findDistrictCode(cell)) : -1;
+  const addressIndex = districtIndex > 0 ? districtIndex : cells.length - 1;
+  return { sellerName: cells.slice(0, addressIndex).join(), sellerAddress: cells.slice(addressIndex).join() };
+}
+
 /** Reads the last seven fields, which unquoted commas in the seller's or the item's name spread over more cells. */
 function readTrailingFields(cells, isVoid) {
   let buyerIndex = 2;
   while (buyerIndex <= cells.length && !isBuyerIndex(cells, buyerIndex, isVoid)) buyerIndex += 1;
   if (buyerIndex > cells.length) return {};
   const [buyerId, qty, unitPrice, amount, ...nameCells] = cells.slice(buyerIndex);
-  const sellerName = cells.slice(0, buyerIndex - 1).join();
-  return {
-    sellerName,
-    sellerAddress: cells[buyerIndex - 1],
-    buyerId,
-    qty,
-    unitPrice,
-    amount,
-    itemName: nameCells.join(),
-  };
+  const { sellerName, sellerAddress } = readSellerFields(cells.slice(0, buyerIndex));
+  return { sellerName, sellerAddress, buyerId, qty, unitPrice, amount, itemName: nameCells.join() };
 }
 
 /** Returns a function that maps the cells of a row below `headerCells` to a record. */
@@ -69,7 +78,9 @@ export function createRecordBuilder(headerCells = DEFAULT_TITLES) {
   const trailingStart = titles.indexOf(TITLES_BY_FIELD.sellerName);
   const trailingEnd = trailingStart + TRAILING_TITLES.length;
 
-  return (cells) => {
+  return (rowCells) => {
+    const cells =
+      hasOriginalOrder && columnIndexes[NUMBER_INDEX] === NUMBER_INDEX ? joinCarrierName(rowCells) : rowCells;
     const record = {};
     FIELDS.forEach((field, index) => {
       record[field] = cells[columnIndexes[index]];

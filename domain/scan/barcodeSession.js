@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { roundToCents } from '../amounts.js';
+import { truncateToLimits } from '../invoices/limits.js';
 import { classifyBarcode } from './classifyBarcode.js';
 import { findCodePairs } from './codePairs.js';
 import { parseInvoiceQr } from './invoiceQr.js';
@@ -11,7 +12,7 @@ const RIGHT_CODE_HINT_DELAY_MS = 2000;
 
 function buildDraft({ items = [], ...fields }) {
   const itemsWithAmounts = items.map((item) => ({ ...item, amount: roundToCents(item.qty * item.unitPrice) }));
-  return { ...fields, items: itemsWithAmounts, source: 'qr' };
+  return truncateToLimits({ ...fields, items: itemsWithAmounts, source: 'qr' });
 }
 
 /** Turns the camera's stream of repeated, unordered codes into one event for each thing that the user shows. */

@@ -1,25 +1,24 @@
 import { uniq } from 'es-toolkit';
 import { MAX_AMOUNT, parseAmount } from '../amounts.js';
 import { getPeriodId } from '../periods.js';
-import { normalizeText } from '../text.js';
+import { normalizeDashes, normalizeText } from '../text.js';
 import { findPeriodLineIndex, findPrintedDates, findPrintedPeriods } from './printedDates.js';
-import { findPrintedNumbers, findUnlabelledDigits } from './printedNumber.js';
+import { findPrintedNumbers, findUnlabelledDigits, hasUnreadNumber } from './printedNumber.js';
 
 const MAX_LINE_LENGTH = 300;
 // Every kind of invoice prints its number beside its period. A number elsewhere may identify something else.
 const MAX_LINE_DISTANCE = 3;
-// Recognition mixes Traditional and Simplified forms, and splits 計 into 言十 or 信十.
+// Recognition mixes Traditional and Simplified forms, and splits 計 into 言十 or 信十. Discounts, quantities and
+// amounts before tax have totals of their own.
 const TOTAL_PATTERN =
-  /(?:[總总德] ?(?:[言信]? ?[計计十]|金? ?[額额])|合 ?[計计])[ :]*(?:NT)?\$? ?([\d,]+)(?![\d,.A-Za-z]| ?[項项件個點])/g;
+  /(?<![扣量稅税] ?|[售稅税][額额] ?)(?:[總总德] ?(?:[言信]? ?[計计十]|金? ?[額额])|合 ?[計计])[ :]*(?:NT)?\$? ?([\d,]+)(?![\d,.A-Za-z]| \d{3}\b| ?[項项件個點])/g;
 // 賣 is misread in many ways, so any 方 that does not follow 買 labels the seller.
 const SELLER_ID_PATTERN = /(?<![買买] ?)方[ :]*(\d{8})(?!\d)/g;
 const TAX_ID_PATTERN = /[統统] ?[編编][ :]*(\d{8})(?!\d)/g;
 const BUYER_LABEL_PATTERN = /[買买] ?[受方]|客 ?[戶户]/;
 
 function normalizeLines(lines) {
-  return lines
-    .map((line) => normalizeText(line.slice(0, MAX_LINE_LENGTH)).replace(/[‐‑‒–—―−ー]/g, '-'))
-    .filter(Boolean);
+  return lines.map((line) => normalizeDashes(normalizeText(line.slice(0, MAX_LINE_LENGTH)))).filter(Boolean);
 }
 
 /** Returns the value that `pattern` captures, or null when `text` has none or several different ones. */
@@ -66,10 +65,14 @@ function buildReading(lines, number, isNumberClear) {
  */
 export function parseInvoiceText(lines) {
   const normalizedLines = normalizeLines(lines);
-  const candidates = findPrintedNumbers(normalizedLines, findPeriodLineIndex(normalizedLines));
+  const periodLineIndex = findPeriodLineIndex(normalizedLines);
+  const candidates = findPrintedNumbers(normalizedLines, periodLineIndex);
   if (candidates.length === 0) return null;
+
   const [{ number, isExact, lineDistance }] = candidates;
-  return buildReading(normalizedLines, number, isExact && lineDistance <= MAX_LINE_DISTANCE && candidates.length === 1);
+  const nearerLines = normalizedLines.filter((_line, index) => Math.abs(index - periodLineIndex) < lineDistance);
+  const isOnlyNumber = candidates.length === 1 && !nearerLines.some(hasUnreadNumber);
+  return buildReading(normalizedLines, number, isExact && lineDistance <= MAX_LINE_DISTANCE && isOnlyNumber);
 }
 
 /** Reads an invoice whose pale letters were not recognized: `number` is 8 digits. Requires a printed period. */

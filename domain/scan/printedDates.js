@@ -5,11 +5,13 @@ import { getPeriodId } from '../periods.js';
 const CHINESE_DIGITS = '〇一二三四五六七八九';
 // Recognition often reads a dash between digits as 一, so a numeral next to an Arabic digit is not converted.
 const CHINESE_NUMERAL_PATTERN = /(?<!\d)[〇○零一二三四五六七八九十百]+(?!\d)/g;
-// "114年12月" is one month, so months without a separator need two digits each.
-const PERIOD_PATTERN = /(20\d{2}|1\d{2})年(?:(\d{1,2})[-~、,.·至一]{1,2}(\d{1,2})(?![\d日])|(\d{2})(\d{2})月)/g;
+// "114年12月" is one month, so without a separator the second month needs two digits.
+const PERIOD_PATTERN = /(20\d{2}|1\d{2})年(?:(\d{1,2})月?[-~〜、,.·/至一]{1,2}(\d{1,2})(?![\d日])|(\d{1,2})(\d{2})月)/g;
 // The time can follow the day without a space: "2021-07-2919:38:05".
 const DATE_PATTERN =
   /(?<![\d-])(20\d{2}|1\d{2}) ?(?:[-/.]{1,2} ?(\d{1,2}) ?[-/.]{1,2}|年 ?(\d{1,2}) ?月) ?(\d{1,2})(?=\d{2}:|\D|$)/g;
+// A date after one of these labels ends a coupon or a claim window, and is not the date of issue.
+const DEADLINE_PATTERN = /(?:有效|期限|到期|截止|[領领兌兑][獎奖]).*/;
 
 /** Converts a numeral written digit by digit (一一五) or with units (一百一十五, 十二). */
 function convertChineseNumeral(numeral) {
@@ -31,7 +33,8 @@ function findLinePeriods(line) {
 }
 
 function findLineDates(line) {
-  return [...line.matchAll(DATE_PATTERN)].flatMap(([, ...parts]) => parseDate(parts.filter(Boolean).join('-')) ?? []);
+  const matches = [...line.replace(DEADLINE_PATTERN, '').matchAll(DATE_PATTERN)];
+  return matches.flatMap(([, ...parts]) => parseDate(parts.filter(Boolean).join('-')) ?? []);
 }
 
 /** Lists the IDs of the distinct periods printed in normalized `lines`: "114年07-08月", "一一二年三、四月份". */

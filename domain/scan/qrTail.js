@@ -1,7 +1,8 @@
 // The tail follows the seller ID in the left QR code and continues in the right one:
 // verification:sellerArea:encodedItemCount:totalItemCount:flag:name:qty:unitPrice…[:free text]
-import { Buffer } from 'buffer';
 import { trimEnd } from 'es-toolkit';
+import { MAX_STORED_AMOUNT } from '../invoices/limits.js';
+import { decodeBase64Name, decodeBase64Texts } from './base64Items.js';
 import { decodeItemName } from './itemName.js';
 
 const FLAGS = { big5: '0', base64: '2', crossBorder: '3' };
@@ -11,13 +12,13 @@ const PLACEHOLDER_QTY = 999;
 // The second alternative skips a verification that has another length or no colon after it.
 const PREAMBLE_PATTERN = /^(?:[^:]{24}:[^:]*|.*?):(?= *\d{1,4} *: *\d)/s;
 const STANDARD_METADATA_PATTERN = /^ *(\d+) *: *\d+ *: *([0-3]) *(?::|$)/;
-const UNSEPARATED_FLAG_PATTERN = /^(\d+):(\d+):([01])/;
+const UNSEPARATED_FLAG_PATTERN = /^ *(\d+) *: *(\d+) *:([0-2])/;
 const SINGLE_COUNT_PATTERN = /^(\d+):([0-3]) *(?::|$)/;
-const CROSS_BORDER_AMOUNTS_PATTERN = /^[\da-f]{10}:([\da-f]{8})([\da-f]{2})(?::|$)/i;
+const CROSS_BORDER_AMOUNTS_PATTERN = /^[\da-f]{10}:(0[\da-f]{7})([\da-f]{2})(?::|$)/i;
 
 const DECIMAL = String.raw`[-+]?(?:\d+(?:,\d{3})*(?:\.\d+)?|\.\d+)`;
 // A name may contain a colon, and the colon after a price may be missing.
-const ITEM_PATTERN = new RegExp(`[: ]*([^: ].*?):(?: *(${DECIMAL}))? *:(?: *(${DECIMAL}))?`, 'gsy');
+const ITEM_PATTERN = new RegExp(String.raw`[:\s]*([^:\s].*?):(?:\s*(${DECIMAL}))?\s*:(?:\s*(${DECIMAL}))?`, 'gsy');
 const ENDS_WITH_PRICE_PATTERN = new RegExp(`:${DECIMAL}:${DECIMAL}$`);
 const STARTS_WITH_NAME_PATTERN = /^[\d.,]*[^\d.,:]/;
 
@@ -51,26 +52,31 @@ function joinItemTexts(leftText, rightText, hasSpaceBetween) {
   return [leftText, rightText].join(hasSpaceBetween ? ' ' : '');
 }
 
-function decodeBase64(text) {
-  // Each code may be encoded, and padded with "=", on its own.
-  const bytes = Buffer.concat(text.split(/=+/).map((part) => Buffer.from(part, 'base64')));
-  const utf8Text = bytes.toString('utf8');
-  return utf8Text.slice(0, -1).includes('\ufffd') ? bytes.toString('latin1') : utf8Text;
-}
-
-function parseRows(itemText, flag) {
-  const plainText = flag === FLAGS.base64 && !itemText.includes(':') ? decodeBase64(itemText) : itemText;
-  return [...plainText.matchAll(ITEM_PATTERN)]
+function splitRows(itemText) {
+  return [...itemText.matchAll(ITEM_PATTERN)]
     .filter(([, , qty, unitPrice]) => qty && unitPrice)
     .map(([, name, qty, unitPrice]) => ({
-      name: decodeItemName(trimEnd(name, PADDING_CHARACTERS), flag === FLAGS.big5),
+      name: trimEnd(name, PADDING_CHARACTERS),
       qty: Number(qty.replaceAll(',', '')),
       unitPrice: Number(unitPrice.replaceAll(',', '')),
     }));
 }
 
+/** Under the Base64 flag, some registers encode only the names, or nothing. */
+function splitBase64Rows(itemText) {
+  const plainRows = splitRows(itemText);
+  if (plainRows.length > 0) return plainRows.map((row) => ({ ...row, name: decodeBase64Name(row.name) }));
+  return splitRows(decodeBase64Texts(itemText).reduce((joinedText, text) => joinItemTexts(joinedText, text, false)));
+}
+
+function parseRows(itemText, flag) {
+  const rows = flag === FLAGS.base64 ? splitBase64Rows(itemText) : splitRows(itemText);
+  return rows.map((row) => ({ ...row, name: decodeItemName(row.name, flag === FLAGS.big5) }));
+}
+
 function isItem({ name, qty, unitPrice }) {
-  return name !== null && !(qty === PLACEHOLDER_QTY && unitPrice === 0);
+  const isPlaceholder = qty === PLACEHOLDER_QTY && unitPrice === 0;
+  return name !== null && !isPlaceholder && Math.abs(qty * unitPrice) <= MAX_STORED_AMOUNT;
 }
 
 /**
@@ -86,13 +92,13 @@ export function parseQrTail(leftTail, rightTail, hasByteOrderMark) {
   const metadata = preamble && splitMetadata(unpaddedTail.slice(preamble[0].length), hasByteOrderMark);
   if (!metadata) return null;
 
-  const { declaredCount, flag, itemText } = metadata;
-  const isCrossBorder = flag === FLAGS.crossBorder;
-  const amounts = isCrossBorder ? CROSS_BORDER_AMOUNTS_PATTERN.exec(itemText) : null;
-  const leftItemText = amounts ? itemText.slice(amounts[0].length) : itemText;
+  const { declaredCount, flag } = metadata;
   // A single trailing space is part of a name that continues in the right code; more are padding.
   const hasSpaceBetween = leftTail === `${unpaddedTail} `;
-  const rows = parseRows(joinItemTexts(leftItemText, trimEnd(rightTail, PADDING_CHARACTERS), hasSpaceBetween), flag);
+  const itemText = joinItemTexts(metadata.itemText, trimEnd(rightTail, PADDING_CHARACTERS), hasSpaceBetween);
+  const isCrossBorder = flag === FLAGS.crossBorder;
+  const amounts = isCrossBorder ? CROSS_BORDER_AMOUNTS_PATTERN.exec(itemText) : null;
+  const rows = parseRows(amounts ? itemText.slice(amounts[0].length) : itemText, flag);
   return {
     items: rows.filter(isItem),
     rowCount: rows.length,

@@ -66,7 +66,7 @@ describe('portal download', () => {
     expect(parseInvoices(PORTAL)[index]).toMatchObject(expected);
   });
 
-  test.each(['"特價', '12" 披薩', '"A"級蛋', '1,2,3,4', '=SUM(A1)'])(
+  test.each(['"特價', '12" 披薩', '"A"級蛋', '1,2,3,4', '=SUM(A1)', '原發票號碼及發票日期'])(
     'keeps the item name %s and the next row',
     (name) => {
       const [{ items }] = parseInvoices(buildPortalFile({ name }, { name: '茶"' }));
@@ -74,6 +74,18 @@ describe('portal download', () => {
       expect(items.map((item) => item.name)).toEqual([name, '茶"']);
     },
   );
+
+  test.each(['M', 'D', '悠遊卡,媽媽', '注意:公司用'])('reads the rows of a carrier named %s', (carrierName) => {
+    const expectedInvoices = parseInvoices(PORTAL).map((invoice) => ({ ...invoice, carrierName }));
+
+    expect(parseInvoices(PORTAL.replace(/^.*?(?=,2026)/gm, carrierName))).toEqual(expectedInvoices);
+  });
+
+  test('reads an unquoted comma in an address', () => {
+    expect(parseInvoices(buildPortalFile({}).replace('大安區', '大安區一路1,3,5號'))).toMatchObject([
+      { storeName: '測試商店', districtCode: '63000030' },
+    ]);
+  });
 
   test('reads a quoted item name that spans lines', () => {
     expect(parseInvoices(buildPortalFile({ name: '"進場\n""出場"""' }))[0].items[0].name).toBe('進場\n"出場"');
@@ -123,6 +135,10 @@ describe('e-mail attachments', () => {
       { carrierName: '悠遊卡', items: [{ name: '進場 17:25\n繳費 22:25\n停車費', qty: null }] },
       { storeName: 'Example Pte, Ltd', amount: 30, items: [{ amount: 29 }] },
     ]);
+  });
+
+  test('does not take a carrier name that contains a status for the legacy layout', () => {
+    expect(parseInvoices(EMAIL.replace('悠遊卡', '公司開立用'))).toHaveLength(4);
   });
 
   test('reads the legacy layout, where a Big5 character ends with the byte of the delimiter', () => {

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
+import { invoiceSchema } from '../../../domain/invoices/schema.js';
+import { readPhotoBarcodes } from '../../../domain/scan/barcodeSession.js';
 import { parseInvoiceQr } from '../../../domain/scan/invoiceQr.js';
 import { readScanCases } from '../../support/scanCases.js';
 
 const HEADER = 'AB123456781151012582100000000000000640000000012345675';
 const PREFIX = `${HEADER}c2FtcGxlLXJlY2VpcHQtMQ==:**********`;
+const ZERO_PREFIX = PREFIX.replace('00000064', '00000000');
 const cases = readScanCases('invoice-qr.json');
 
 function parseRows(leftText, rightText) {
@@ -38,8 +41,27 @@ describe('header', () => {
     expect(parseInvoiceQr(PREFIX.replace('5821', '    '))).toMatchObject({ randomCode: null, amount: 100 });
   });
 
-  test('leaves the amount unknown when a cross-border total is damaged', () => {
-    expect(parseInvoiceQr(`${PREFIX.replace('00000064', '00000000')}:1:1:3:00000`).amount).toBeNull();
+  test.each([
+    ['a cross-border total is damaged', `${ZERO_PREFIX}:1:1:3:00000`],
+    ['the flag that may say cross-border is missing', ZERO_PREFIX],
+    ['only the sales amount is given', `${PREFIX.replace('0000000000000064', '0000005F00000000')}:1:1:1:茶:1:100`],
+  ])('reads a total of 0 as unknown when %s', (_description, text) => {
+    expect(parseInvoiceQr(text).amount).toBeNull();
+  });
+
+  test('reads the total of a free purchase as 0', () => {
+    expect(parseInvoiceQr(`${ZERO_PREFIX}:1:1:1:茶:1:30`).amount).toBe(0);
+  });
+
+  test('reads a cross-border total that continues in the right code', () => {
+    expect(parseInvoiceQr(`${ZERO_PREFIX}:1:1:3:0000000A62:00000`, '**00A62:App:1:10.98')).toMatchObject({
+      amount: 10.98,
+      items: [{ name: 'App' }],
+    });
+  });
+
+  test('reads a code whose byte order mark was scanned as Latin-1', () => {
+    expect(parseRows(misdecode(`\ufeff${PREFIX}:1:1:雞肉飯:1:100`, 'utf8', 'latin1'))).toEqual(['雞肉飯|1|100']);
   });
 
   test.each([
@@ -65,6 +87,9 @@ describe('item list', () => {
     ['a numeric name', ':2:2:1:茶:1:30:4710088:2:35', '**', ['茶|1|30', '4710088|2|35']],
     ['a line break in a name', ':1:1:1:大披薩\r\n夏威夷:1:100', '**', ['大披薩 夏威夷|1|100']],
     ['free text after the items', ':1:1:1:茶:1:30:謝謝光臨', '**', ['茶|1|30']],
+    ['a time in the free text', ':1:1:1:茶:1:100:列印 12:30:55', '**', ['茶|1|100']],
+    ['ideographic spaces before numbers', ':2:2:1:茶:\u30001:\u300030:蛋:1:10', '**', ['茶|1|30', '蛋|1|10']],
+    ['padding in Big5', ':2:2:0:Tea:1:30\xa1@\xa1@', '**:Egg:1:10', ['Tea|1|30', 'Egg|1|10']],
     ['a row without numbers', ':2:2:1:備註:::茶:1:30', '**', ['茶|1|30']],
     ['a thousands separator', ':1:1:1:外套:1:1,200', '**', ['外套|1|1200']],
     ['an unseparated flag before digits', ':1:0:1100%果汁:1:30', '**', ['100%果汁|1|30']],
@@ -72,6 +97,10 @@ describe('item list', () => {
     ['a row that ends before its price', ':2:2:1:茶:1:30:蛋:1:', undefined, ['茶|1|30']],
     ['a second text that is no right code', ':1:1:1:', 'https://example.com:1:2', []],
     ['plain text under the Base64 flag', ':1:1:2:茶:1:30', '**', ['茶|1|30']],
+    ['names in Base64', `:2:2:2:${encodeBase64('紅茶')}:1:30:Cola:1:20`, '**', ['紅茶|1|30', 'Cola|1|20']],
+    ['Base64 after an unseparated flag', `:1:0:2${encodeBase64('茶:1:30')}`, '**', ['茶|1|30']],
+    ['free text after Base64', `:1:1:2:${encodeBase64('茶:1:30')}:謝謝`, '**', ['茶|1|30']],
+    ['Base64 after "**:"', ':1:1:2:', `**:${encodeBase64('茶:1:30')}`, ['茶|1|30']],
     ['Big5 in Base64', `:1:1:2:${encodeBase64('紅茶:1:30', 'big5')}`, '**', ['紅茶|1|30']],
     ['two Base64 texts', `:2:2:2:${encodeBase64('茶:1:5:')}`, `**${encodeBase64('蛋:1:10')}`, ['茶|1|5', '蛋|1|10']],
   ])('handles %s', (_description, leftTail, rightText, expectedRows) => {
@@ -88,7 +117,21 @@ describe('item list', () => {
 });
 
 describe('item names', () => {
-  const correctNames = ['Café', 'Crème brûlée', 'NESCAFÉ Gold', '85°C', '85°C 咖啡', 'Oreo®Mini', 'Häagen-Dazs', '2×4'];
+  const correctNames = [
+    'Café',
+    'Crème brûlée',
+    'NESCAFÉ Gold',
+    '85°C',
+    '85°C 咖啡',
+    'Oreo®Mini',
+    'Häagen-Dazs',
+    '2×4',
+    'LEGO®',
+    '5 m²',
+    '½ chicken',
+    'À la carte',
+    'Äpfel',
+  ];
 
   test.each(correctNames.flatMap((name) => [0, 1].map((flag) => [name, flag])))(
     'keeps %s under flag %i',
@@ -104,7 +147,11 @@ describe('item names', () => {
   test.each([
     ['A餐', 'big5', 0],
     ['焗烤鮭魚', 'big5', 0],
+    ['粿', 'big5', 0],
     ['冬瓜茶', 'big5', 1],
+    ['焗烤飯', 'big5', 1],
+    ['蛋', 'big5', 1],
+    ['A餐', 'big5', 1],
     ['冬瓜茶', 'utf8', 0],
   ])('repairs %s in %s that was scanned as Latin-1 under flag %i', (name, encoding, flag) => {
     expect(parseRows(`${PREFIX}:1:1:${flag}:${misdecode(name, encoding, 'latin1')}:1:100`)).toEqual([`${name}|1|100`]);
@@ -116,9 +163,24 @@ describe('item names', () => {
     expect(parseRows(`${PREFIX}:1:1:0:${bytes.slice(0, 5)}`, `**${bytes.slice(5)}:1:20`)).toEqual(['冬瓜茶|1|20']);
   });
 
+  test('omits an undeclared Big5 name that Shift JIS destroyed', () => {
+    expect(parseRows(`${PREFIX}:1:1:1:${misdecode('便當:1:80', 'big5', 'shift_jis')}`)).toEqual([]);
+  });
+
   test('omits an item whose name was destroyed', () => {
     expect(parseRows(`${PREFIX}:2:2:0:${misdecode('冬瓜茶', 'big5', 'utf8')}:1:20:Tea:1:80`)).toEqual(['Tea|1|80']);
   });
+});
+
+test.each([
+  ['a name above the length limit', `${PREFIX}:1:1:1:${'a'.repeat(600)}:1:100`],
+  ['a quantity that overflows', `${PREFIX}:1:1:1:茶:${'9'.repeat(400)}:100`],
+  ['an incomplete buyer ID', PREFIX.replace('6400000000', '641234    ')],
+  ['an impossible cross-border total', `${ZERO_PREFIX}:1:1:3:FFFFFFFFFF:FFFFFFFFFF:`],
+])('a scan with %s can be saved', (_description, text) => {
+  const { drafts } = readPhotoBarcodes([text], Date.parse('2026-11-01'));
+
+  expect(invoiceSchema.parse(drafts[0]).number).toBe('AB12345678');
 });
 
 describe('properties', () => {

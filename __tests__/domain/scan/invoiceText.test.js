@@ -23,6 +23,8 @@ test.each([
   [[]],
   [[PERIOD, 'NO 12345678', '#16900386', '序:04140107', 'TEL 2700123']],
   [[PERIOD, '訂單編號: PO12345678']],
+  [[PERIOD, '機號 TM00001234']],
+  [[PERIOD, '原發票號碼 AB12345678']],
   [[PERIOD, 'AB-123456789']],
   [[PERIOD, 'AB-1234567']],
 ])('finds no invoice in %j', (lines) => {
@@ -35,6 +37,9 @@ test.each([
   ['１１４年０７－０８月', '11407-08'],
   ['114年07一08月', '11407-08'],
   ['114年0708月', '11407-08'],
+  ['114年 9 10 月', '11409-10'],
+  ['114年7月-8月', '11407-08'],
+  ['114年07/08月', '11407-08'],
   ['一一二年三、四月份', '11203-04'],
   ['一一〇年九、十月份', '11009-10'],
   ['一百一十三年十一、十二月份', '11311-12'],
@@ -53,6 +58,8 @@ test.each([
   [['隨機碼：6135 總計：$1,250', '賣方：12345675 買方：22334455'], 1250, '12345675'],
   [['總言十： 820', '壹方12345675'], 820, '12345675'],
   [['合計 3 項', '合計 120', '統編 12345675'], 120, '12345675'],
+  [['折扣合計 20', '數量合計 3', '銷售額合計 476', '總計 500'], 500, null],
+  [['總計 1 250'], null, null],
   [['合計 120', '總計 100', '買受人', '統編 22334455'], null, null],
   [['總計：$031', '賣方12345675', '貫方22334455'], null, null],
 ])('reads the total and seller ID of %j only where they are clear', (lines, amount, sellerId) => {
@@ -72,9 +79,25 @@ test.each([
   ['a digit among the letters', [PERIOD, 'A8-12345678', DATE]],
   ['a space among the digits', [PERIOD, 'ab 1234 5678', DATE]],
   ['letters on their own line', [PERIOD, 'AB', '12345678', DATE]],
+  ['letters on the line after the digits', [PERIOD, '12345678', 'AB', DATE]],
+  ['digits without letters nearer to the period', [PERIOD, '87654321', NUMBER, DATE]],
+  ['an incomplete number nearer to the period', [PERIOD, 'CD-876543', DATE, NUMBER]],
+  ['a third letter before a space', [PERIOD, `T ${NUMBER}`, DATE]],
+  ['a ninth digit after a space', [PERIOD, `${NUMBER} 9`, DATE]],
 ])('proposes the number without confidence given %s', (_description, lines) => {
   expect(parseInvoiceText(lines)).toMatchObject({ number: 'AB12345678', periodId: '11509-10', isConfident: false });
 });
+
+test('proposes the letters NQ when they were read as NO', () => {
+  expect(parseInvoiceText([PERIOD, 'NO-12345678', DATE])).toMatchObject({ number: 'NQ12345678', isConfident: false });
+});
+
+test.each(['優惠券有效至 2026-10-31', '領獎期間 115年12月6日至116年3月5日'])(
+  'takes no date or period from %s',
+  (line) => {
+    expect(parseInvoiceText([NUMBER, line])).toMatchObject({ date: null, periodId: null });
+  },
+);
 
 test('is never confident and wrong when lines are lost, reordered or mixed with noise', () => {
   const damagedCase = fc
