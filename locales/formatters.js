@@ -52,6 +52,10 @@ function createFormatters(language) {
     return date.format(format.replace('{roc}', date.year() - ROC_YEAR_OFFSET));
   }
 
+  function applyTimestampFormat(timestamp, format) {
+    return applyFormat(getTaipeiDate(Date.parse(timestamp)), format);
+  }
+
   return {
     formatNumber: (value) => `${formatSign(value)}${NUMBER_FORMAT.format(Math.abs(value))}`,
     /** A null `currency` is NT$. */
@@ -71,8 +75,10 @@ function createFormatters(language) {
       const [firstMonthKey, lastMonthKey] = getPeriodMonthKeys(periodId);
       return applyFormat(firstMonthKey, formats.periodStart) + applyFormat(lastMonthKey, formats.periodEnd);
     },
+    formatTimestampDate: (timestamp) => applyTimestampFormat(timestamp, formats.date),
+    formatTimestampMonthDay: (timestamp) => applyTimestampFormat(timestamp, formats.monthDay),
     formatDateTime(timestamp) {
-      const date = applyFormat(getTaipeiDate(Date.parse(timestamp)), formats.date);
+      const date = applyTimestampFormat(timestamp, formats.date);
       return `${date} ${moment(timestamp).utcOffset('+08:00').format('HH:mm')}`;
     },
     /** A `timestamp` from a server whose clock is ahead reads as just now. */
