@@ -1,11 +1,28 @@
+import { networkInterfaces } from 'node:os';
+
 const APP_ID = 'tw.piaoji.app';
 const ACCENT_COLOR = '#2F6FEB';
+const DEV_SERVER_PORT = 3000;
 const CAMERA_PERMISSION = 'Piaoji uses the camera to read invoices, cards and bills.';
 
 const FONT_DEFINITIONS = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((name) => ({
   path: `./node_modules/@expo-google-fonts/inter/${name}/Inter_${name}.ttf`,
   weight: parseInt(name, 10),
 }));
+
+/** A debug build defaults to the dev server on this computer, at its LAN address: on a phone, localhost is the phone. */
+function getApiUrl() {
+  const apiUrl = process.env.API_URL;
+  // `expo export` writes only JavaScript, which does not hold the address.
+  const isReleaseBuild = process.env.NODE_ENV === 'production' && !process.argv.includes('export');
+  if (isReleaseBuild && !apiUrl?.startsWith('https://')) {
+    throw new Error(`API_URL must be the server's https:// address in a release build, got "${apiUrl ?? ''}"`);
+  }
+  const lanInterface = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return apiUrl || `http://${lanInterface?.address ?? 'localhost'}:${DEV_SERVER_PORT}`;
+}
 
 export default {
   name: 'Piaoji',
@@ -18,9 +35,10 @@ export default {
   primaryColor: ACCENT_COLOR,
   icon: './assets/images/icon.png',
   locales: { 'zh-Hant': './locales/native/zh-Hant.json' },
-  extra: { apiUrl: process.env.API_URL ?? 'http://localhost:3000' },
+  extra: { apiUrl: getApiUrl() },
   ios: {
-    bundleIdentifier: APP_ID,
+    // Apple lets only one team register an identifier.
+    bundleIdentifier: process.env.IOS_BUNDLE_ID || APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
@@ -35,14 +53,16 @@ export default {
     permissions: ['android.permission.NFC'],
     // The project template and libraries declare these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_SETTINGS',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     '@react-native-community/datetimepicker',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
@@ -63,6 +83,7 @@ export default {
     ],
     'expo-background-task',
     ['expo-localization', { supportedLocales: ['en', 'zh-Hant'] }],
+    './plugins/withoutPushEntitlement.cjs',
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: ACCENT_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

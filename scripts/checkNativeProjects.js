@@ -14,7 +14,6 @@ const WIDGET_NAMES = ['MemberCard', 'MobileBarcode'];
 const APP_GROUP = 'group.tw.piaoji.app';
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
-  'ACCESS_WIFI_STATE',
   'CAMERA',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
@@ -24,8 +23,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'VIBRATE',
 ].map((name) => `android.permission.${name}`);
 const EXPECTED_IOS_USAGE_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
-// expo-notifications adds aps-environment even for local notifications.
-const EXPECTED_IOS_ENTITLEMENTS = ['aps-environment', 'com.apple.security.application-groups'];
+const EXPECTED_IOS_ENTITLEMENTS = ['com.apple.security.application-groups'];
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'piaoji-prebuild-'));
 
