@@ -1,39 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { BottomSheet } from './BottomSheet.js';
+import { Button } from './Button.js';
 import { IconButton } from './IconButton.js';
 
 /** Opens the platform's date picker at `date`. */
 export function CalendarButton({ date, maxDate, onSelect }) {
   const { t, i18n } = useTranslation();
-  const { colors, isDark } = useTheme();
-  const { Calendar, isInline } = useServices().datePicker;
-  const [isOpen, setIsOpen] = useState(false);
+  const { colors } = useTheme();
+  const { Calendar, openDialog } = useServices().datePicker;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const pickerOptions = { date, maxDate, onSelect };
+  const closeSheet = () => setIsSheetVisible(false);
 
   function openCalendar() {
     Keyboard.dismiss();
-    setIsOpen(true);
+    if (openDialog) openDialog(pickerOptions);
+    else setIsSheetVisible(true);
   }
-
-  function selectDate(selectedDate) {
-    setIsOpen(false);
-    onSelect(selectedDate);
-  }
-
-  const calendar = (
-    <Calendar
-      date={date}
-      maxDate={maxDate}
-      language={i18n.language}
-      isDark={isDark}
-      accentColor={colors.accent}
-      onSelect={selectDate}
-      onDismiss={() => setIsOpen(false)}
-    />
-  );
 
   return (
     <>
@@ -44,10 +31,19 @@ export function CalendarButton({ date, maxDate, onSelect }) {
         label={t('openCalendar')}
         onPress={openCalendar}
       />
-      {isOpen && !isInline && calendar}
-      <BottomSheet isVisible={isOpen && isInline} title={t('openCalendar')} onClose={() => setIsOpen(false)}>
-        <View style={{ alignItems: 'center' }}>{calendar}</View>
-      </BottomSheet>
+      {/* iOS also reports a date when its month wheel turns, so a selection leaves the sheet open. */}
+      {isSheetVisible && (
+        <BottomSheet isVisible title={t('openCalendar')} onClose={closeSheet}>
+          <View style={styles.calendar}>
+            <Calendar {...pickerOptions} language={i18n.language} accentColor={colors.accent} />
+          </View>
+          <Button label={t('done')} onPress={closeSheet} />
+        </BottomSheet>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  calendar: { alignItems: 'center' },
+});

@@ -73,6 +73,7 @@ describe('Save invoice', () => {
 
     await pressButton('Choose a date');
     await pressButton('3');
+    await pressButton('Done');
 
     expect(screen.getByLabelText('Date')).toHaveDisplayValue('2027-01-03');
   });

@@ -43,7 +43,7 @@ function Calendar({ date, maxDate, onSelect }) {
 }
 
 export function createFakeDatePicker() {
-  return { Calendar, isInline: true };
+  return { Calendar, openDialog: null };
 }
 
 const styles = StyleSheet.create({

@@ -1,23 +1,29 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import moment from 'moment';
 import { Platform } from 'react-native';
 
-/** Takes and reports `YYYY-MM-DD` dates. The native picker works in the phone's time zone, so both conversions do. */
-function Calendar({ date, maxDate, language, isDark, accentColor, onSelect, onDismiss }) {
-  const iosProps = { display: 'inline', locale: language, themeVariant: isDark ? 'dark' : 'light', accentColor };
-  return (
-    <DateTimePicker
-      mode="date"
-      value={moment(date).toDate()}
-      maximumDate={moment(maxDate).endOf('day').toDate()}
-      onValueChange={(_event, selectedDate) => onSelect(moment(selectedDate).format('YYYY-MM-DD'))}
-      onDismiss={onDismiss}
-      {...(Platform.OS === 'ios' && iosProps)}
-    />
-  );
+// The native pickers work in the phone's time zone, so both conversions do.
+function toPickerProps({ date, maxDate, onSelect }) {
+  return {
+    mode: 'date',
+    value: moment(date).toDate(),
+    maximumDate: moment(maxDate).endOf('day').toDate(),
+    onValueChange: (_event, selectedDate) => onSelect(moment(selectedDate).format('YYYY-MM-DD')),
+  };
 }
 
-/** `Calendar` is an inline view when `isInline`, and otherwise opens a system dialog when it mounts. */
+function Calendar({ language, accentColor, ...options }) {
+  return <DateTimePicker {...toPickerProps(options)} display="inline" locale={language} accentColor={accentColor} />;
+}
+
+function openDialog(options) {
+  DateTimePickerAndroid.open(toPickerProps(options));
+}
+
+/**
+ * iOS has the inline view `Calendar`, and Android has `openDialog`; the other is null.
+ * Both take `{ date, maxDate, onSelect }`, with `YYYY-MM-DD` dates.
+ */
 export function createDatePicker() {
-  return { Calendar, isInline: Platform.OS === 'ios' };
+  return Platform.OS === 'ios' ? { Calendar, openDialog: null } : { Calendar: null, openDialog };
 }
