@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { createApiClient } from './api/client.js';
+import { createAppearance } from './device/appearance.js';
 import { createAppState } from './device/appState.js';
 import { createBrightness } from './device/brightness.js';
 import { createCamera } from './device/camera.js';
@@ -24,11 +25,13 @@ import { createWebPage } from './device/webPage.js';
 import { createWidgets } from './device/widgets.js';
 
 export function createDeviceServices() {
+  const appState = createAppState();
   const services = {
     api: createApiClient({ baseUrl: Constants.expoConfig.extra.apiUrl }),
-    network: createNetwork(),
+    network: createNetwork({ appState }),
     storage: createStorage(),
-    appState: createAppState(),
+    appearance: createAppearance(),
+    appState,
     brightness: createBrightness(),
     camera: createCamera(),
     clipboard: createClipboard(),

@@ -1,4 +1,5 @@
 import { createFakeApiClient } from './apiClient.js';
+import { createFakeAppearance } from './appearance.js';
 import { createFakeAppState } from './appState.js';
 import { createFakeBrightness } from './brightness.js';
 import { createFakeCamera } from './camera.js';
@@ -30,6 +31,7 @@ export function createFakeServices({ apiUrl, storage = createFakeStorage() } = {
     api: createFakeApiClient({ baseUrl: apiUrl, network }),
     network,
     storage,
+    appearance: createFakeAppearance(),
     appState: createFakeAppState(),
     brightness: createFakeBrightness(),
     camera: createFakeCamera(),

@@ -1,0 +1,9 @@
+export function createFakeAppearance() {
+  let currentColorScheme = 'system';
+  return {
+    getColorScheme: () => currentColorScheme,
+    setColorScheme(colorScheme) {
+      currentColorScheme = colorScheme;
+    },
+  };
+}
