@@ -2,9 +2,8 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import { AppProviders } from './contexts/AppProviders.js';
+import { routeContext } from './routeContext.js';
 import { createAppStore } from './store/createAppStore.js';
-
-const routeContext = require.context('./app');
 
 // The root layout hides the splash screen once the stored data has loaded.
 SplashScreen.preventAutoHideAsync();
