@@ -1,22 +1,60 @@
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII, SPACING } from '../constants/layout.js';
-import { TRANSITION_MS } from '../constants/timing.js';
+import { DOUBLE_TAP_MS, TRANSITION_MS } from '../constants/timing.js';
 import { useTheme } from '../contexts/ThemeContext.js';
-import { useBackHandler } from '../hooks/useBackHandler.js';
 import { IconButton } from './IconButton.js';
+import { Overlay } from './Overlay.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
+
+/** Blocks touches at first: the second tap of a double tap would close the sheet or press one of its buttons. */
+function DoubleTapBlocker() {
+  const [isBlocking, setIsBlocking] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsBlocking(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  if (!isBlocking) return null;
+  return <View testID="double-tap-blocker" onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+}
+
+function SheetContent({ children }) {
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+
+  // The keyboard shortens the sheet, and iOS does not scroll the focused input back into view.
+  function revealFocusedInput({ nativeEvent: { layout } }) {
+    if (Platform.OS !== 'ios') return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      scrollViewRef.current.scrollTo({ y: Math.max(top + height + SPACING.xxl - layout.height, 0), animated: false });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      onLayout={revealFocusedInput}
+    >
+      <View ref={contentRef} style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
 
 function SheetOverlay({ title, isForm, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  useBackHandler(onClose);
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
@@ -27,7 +65,11 @@ function SheetOverlay({ title, isForm, onClose, children }) {
           style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      >
         <Animated.View
           entering={SlideInDown.duration(TRANSITION_MS)}
           style={[styles.sheet, { backgroundColor: colors.background, borderColor: colors.border }]}
@@ -38,15 +80,10 @@ function SheetOverlay({ title, isForm, onClose, children }) {
             </Text>
             <IconButton icon="close" color="secondary" label={t('close')} onPress={() => onClose()} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-          >
-            {children}
-          </ScrollView>
+          <SheetContent>{children}</SheetContent>
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapBlocker />
     </View>
   );
 }
@@ -59,9 +96,9 @@ function SheetOverlay({ title, isForm, onClose, children }) {
 export function BottomSheet({ isVisible, ...props }) {
   if (!isVisible) return null;
   return (
-    <Portal>
+    <Overlay onClose={props.onClose}>
       <SheetOverlay {...props} />
-    </Portal>
+    </Overlay>
   );
 }
 

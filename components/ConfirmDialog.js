@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import { RADII, SPACING } from '../constants/layout.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { Button } from './Button.js';
+import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
 
 /** Asks before an action that cannot be undone. Anything that can be undone gets a toast instead. */
@@ -22,7 +23,7 @@ export function ConfirmDialog({
   if (!isVisible) return null;
 
   return (
-    <Portal>
+    <Overlay onClose={onCancel}>
       <Modal
         visible
         onDismiss={onCancel}
@@ -40,7 +41,7 @@ export function ConfirmDialog({
           <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={() => onCancel()} />
         </View>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 

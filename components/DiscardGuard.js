@@ -2,14 +2,12 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { ConfirmDialog } from './ConfirmDialog.js';
+import { DiscardDialog } from './DiscardDialog.js';
 
 /** Asks before the user leaves a screen whose form, given by its react-hook-form `control`, has unsaved input. */
 export function DiscardGuard({ control }) {
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control });
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -24,12 +22,8 @@ export function DiscardGuard({ control }) {
   }
 
   return (
-    <ConfirmDialog
+    <DiscardDialog
       isVisible={blockedAction !== null}
-      title={t('discard.title')}
-      message={t('discard.message')}
-      confirmLabel={t('discard.confirm')}
-      cancelLabel={t('discard.cancel')}
       onConfirm={discardInput}
       onCancel={() => setBlockedAction(null)}
     />

@@ -2,16 +2,15 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { GUTTER, HEIGHTS, RADII, SPACING } from '../constants/layout.js';
 import { useServices } from '../contexts/ServicesContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';
-import { useBackHandler } from '../hooks/useBackHandler.js';
 import { useCopyText } from '../hooks/useCopyText.js';
 import { useGetMinistryPageQuery } from '../store/carrier/api.js';
 import { Button } from './Button.js';
 import { ErrorState } from './ErrorState.js';
 import { Icon } from './Icon.js';
+import { Overlay } from './Overlay.js';
 import { QueryContent } from './QueryContent.js';
 import { Screen } from './Screen.js';
 import { Skeleton } from './Skeleton.js';
@@ -67,7 +66,6 @@ function PageOverlay({ name, extraFields, details = [], onClose }) {
   const { colors } = useTheme();
 
   useEffect(() => Keyboard.dismiss(), []);
-  useBackHandler(onClose);
 
   const doneButton = <Button isCompact variant="text" label={t('common:done')} onPress={() => onClose()} />;
   return (
@@ -104,9 +102,9 @@ function PageOverlay({ name, extraFields, details = [], onClose }) {
 export function MinistryPage({ isVisible, ...props }) {
   if (!isVisible) return null;
   return (
-    <Portal>
+    <Overlay onClose={props.onClose}>
       <PageOverlay {...props} />
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -48,7 +48,7 @@ export function Screen({ title, isTab, actions, onBack, footer, onRefresh, isScr
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.footer, background]}
+            style={[styles.footer, background, { borderColor: colors.border }]}
           >
             {footer}
           </View>
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingVertical: 10, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { GUTTER, HEIGHTS, RADII, SPACING } from '../constants/layout.js';
@@ -41,9 +42,12 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 export function ToastHost() {
   const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not shrink for it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET;
   return (
     <ThemeProvider isDark={!isDark}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />
     </ThemeProvider>
   );
 }

@@ -1,13 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
 
-/** While the component is mounted, Android's back button calls `onBack` instead of leaving the screen. */
-export function useBackHandler(onBack) {
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. The newest handler wins. */
+export function useBackHandler(onBack, isEnabled = true) {
+  const callOnBack = useEffectEvent(onBack);
+
   useEffect(() => {
+    if (!isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      callOnBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onBack]);
+  }, [isEnabled]);
 }

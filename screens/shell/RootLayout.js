@@ -1,11 +1,11 @@
-import { Stack } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
+import { OverlayHost } from '../../components/Overlay.js';
 import { ToastHost } from '../../components/ToastHost.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { selectStartupStatus, startApp } from '../../store/startup.js';
@@ -42,10 +42,13 @@ export function RootLayout() {
         <StatusBar style={isDark ? 'light' : 'dark'} />
         {status === 'error' && <CrashScreen retry={retry} />}
         {status === 'ready' && (
-          <Portal.Host>
-            <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+          <OverlayHost>
+            {/* The native stack shows this theme's background between screens during a transition. */}
+            <NavigationThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
+              <Stack screenOptions={{ headerShown: false, contentStyle: background }} />
+            </NavigationThemeProvider>
             <AppEffects />
-          </Portal.Host>
+          </OverlayHost>
         )}
         <ToastHost />
       </KeyboardProvider>

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useServices } from '../contexts/ServicesContext.js';
+import { openRoute } from '../../components/navigation.js';
+import { useServices } from '../../contexts/ServicesContext.js';
 
 /** Opens the screen of a tapped notification, including the one that launched the app. */
 export function useNotificationLinks() {
   const { localNotifications } = useServices();
-  useEffect(() => localNotifications.subscribeToTaps((url) => router.navigate(url)), [localNotifications]);
+  useEffect(() => localNotifications.subscribeToTaps(openRoute), [localNotifications]);
 }
