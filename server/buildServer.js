@@ -17,8 +17,8 @@ const STARTUP_TIMEOUT_MS = 60_000;
 
 async function registerFeatures(app) {
   for (const entry of await readdir(new URL('.', import.meta.url), { withFileTypes: true })) {
-    if (entry.isDirectory())
-      await registerPlugins(app, new URL(`${entry.name}/`, import.meta.url), FEATURE_PLUGIN_PATTERN);
+    if (!entry.isDirectory()) continue;
+    await registerPlugins(app, new URL(`${entry.name}/`, import.meta.url), FEATURE_PLUGIN_PATTERN);
   }
 }
 

@@ -1,13 +1,12 @@
-import nodemailer from 'nodemailer';
 import { buildServer } from './buildServer.js';
+import { createMailer } from './clients/mailer.js';
 import { parseConfig } from './config.js';
 import { migrateDatabase } from './core/migrateDatabase.js';
 import { registerProcessHandlers } from './core/processHandlers.js';
 
 const config = parseConfig(process.env);
-const mailer = config.smtpUrl ? nodemailer.createTransport(config.smtpUrl, { from: config.mailFrom }) : null;
 const migrations = await migrateDatabase(config.databaseUrl);
-const app = await buildServer({ config, mailer });
+const app = await buildServer({ config, mailer: createMailer(config) });
 
 await app.ready();
 await app.jobs.sendStartupJobs();

@@ -5,10 +5,14 @@ import { FAKE_API_KEY, FAKE_APP_ID, FAKE_BILL_GATEWAY_KEY } from './credentials.
 /**
  * Starts one in-memory HTTP server that stands in for every outside service, on a free port.
  * Each plugin in routes/ fakes one service, and exposes its state and faults as `platform.controls.NAME`.
+ * `controls.interceptRequest(reply)` sees every request first, and returns a truthy value when it has taken it over.
  */
 export async function startFakePlatform() {
   const platform = Fastify({ forceCloseConnections: true, pluginTimeout: 0 });
-  platform.decorate('controls', {});
+  platform.decorate('controls', { interceptRequest: null });
+  platform.addHook('onRequest', (_request, reply, done) => {
+    if (!platform.controls.interceptRequest?.(reply)) done();
+  });
   platform.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, async (_request, body) =>
     Object.fromEntries(new URLSearchParams(body)),
   );

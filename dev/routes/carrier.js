@@ -34,7 +34,7 @@ export default async function registerCarrierDevRoutes(app) {
 
   // Replaces the verification code, and appends carriers and invoices.
   app.post('/dev/platform-account', { schema: { body: changesSchema } }, async ({ userId, body }) => {
-    const mobileBarcode = await findMobileBarcode(app.db, userId);
+    const mobileBarcode = await findMobileBarcode(app, userId);
     if (!mobileBarcode) throw new ApiError(404, 'NOT_FOUND', 'the member has no mobile barcode');
     const account = api.getAccount(mobileBarcode.code);
     const today = getTaipeiDate(Date.now());

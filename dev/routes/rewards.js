@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { getTaipeiDate } from '../../domain/dates.js';
 import { MAX_GROWTH } from '../../domain/rewards/pet.js';
 import { loadCatalog } from '../../server/catalog/loadCatalog.js';
-import { addLedgerEntry, lockBalance } from '../../server/coins/ledger.js';
+import { addLedgerEntry, readBalance } from '../../server/coins/ledger.js';
 import { ApiError } from '../../server/core/errors.js';
 import { queryOrders, shipOrder } from '../../server/orders/queries.js';
 import { readPet, savePet } from '../../server/pet/queries.js';
+import { lockMembers } from '../../server/users/lockMembers.js';
 import { buildDemoCatalog } from '../demo/catalog.js';
 import { storeDemoExtraDraws } from '../demo/extraDraws.js';
 
@@ -31,7 +32,8 @@ export default async function registerRewardRoutes(app) {
 
   app.post('/dev/coins', { schema: { body: coinsSchema } }, ({ userId, body: { amount } }) =>
     app.db.runTransaction(async (client) => {
-      const balance = await lockBalance(client, userId);
+      await lockMembers(client, [userId]);
+      const balance = await readBalance(client, userId);
       if (balance + amount < 0) throw new ApiError(409, 'INSUFFICIENT_COINS', `balance ${balance} is below ${-amount}`);
       return { coins: await addLedgerEntry(client, { userId, amount, reason: 'adjustment', reference: randomUUID() }) };
     }),

@@ -1,6 +1,6 @@
 import { ApiError } from '../core/errors.js';
 import { enforceRateLimit, resetRateLimit } from '../core/rateLimits.js';
-import { createUser, findUserByEmail, getPasswordHash } from '../users/queries.js';
+import { createUser, findUserByEmail, getPasswordHash, lockCredentials } from '../users/queries.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession } from './sessions.js';
 
@@ -9,6 +9,10 @@ export const CREDENTIAL_ROUTE_CONFIG = { isPublic: true, rateLimit: { max: 60, t
 
 export function getSignInLimit(email) {
   return { key: `sign-in ${email}`, max: 10, windowMs: 15 * 60_000 };
+}
+
+function createInvalidCredentialsError() {
+  return new ApiError(401, 'CREDENTIALS_INVALID', 'email or password is incorrect');
 }
 
 export async function registerMember(db, { email, password, displayName }) {
@@ -23,9 +27,13 @@ export async function registerMember(db, { email, password, displayName }) {
 export async function signIn(db, { email, password }) {
   await enforceRateLimit(db, getSignInLimit(email));
   const user = await findUserByEmail(db, email);
-  if (!user || !(await verifyPassword(password, await getPasswordHash(db, user.id)))) {
-    throw new ApiError(401, 'CREDENTIALS_INVALID', 'email or password is incorrect');
-  }
-  await resetRateLimit(db, getSignInLimit(email));
-  return { token: await createSession(db, user.id), user };
+  const passwordHash = user && (await getPasswordHash(db, user.id));
+  if (!user || !(await verifyPassword(password, passwordHash))) throw createInvalidCredentialsError();
+
+  return db.runTransaction(async (client) => {
+    // A password change or a deletion request during the verification has revoked the sessions without this one.
+    if (!(await lockCredentials(client, { email, passwordHash }))) throw createInvalidCredentialsError();
+    await resetRateLimit(client, getSignInLimit(email));
+    return { token: await createSession(client, user.id), user };
+  });
 }

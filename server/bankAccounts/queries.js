@@ -1,5 +1,5 @@
 import { ApiError } from '../core/errors.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 export async function listBankAccounts(db, userId) {
   const { rows } = await db.query(

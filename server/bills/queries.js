@@ -1,4 +1,5 @@
 import { ApiError } from '../core/errors.js';
+import { buildPage } from '../core/pagination.js';
 
 const PAGE_SIZE = 30;
 
@@ -17,12 +18,23 @@ export async function listPayments(db, userId, cursor) {
      order by created_at desc, id desc limit $3`,
     [userId, cursor, PAGE_SIZE + 1],
   );
-  const payments = rows.slice(0, PAGE_SIZE);
-  return { payments, nextCursor: rows.length > PAGE_SIZE ? payments.at(-1).id : null };
+  const { pageRows, nextCursor } = buildPage(rows, PAGE_SIZE);
+  return { payments: pageRows, nextCursor };
 }
 
 export async function markInvoiceLinked(db, userId, id) {
   const { status } = await getPayment(db, userId, id);
   if (status !== 'paid') throw new ApiError(409, 'BILL_NOT_PAID', `the payment has status "${status}"`);
   return db.queryRow('update bill_payments set invoice_linked = true where id = $1 returning *', [id]);
+}
+
+/** Records that the carrier `carrierId` is being linked for the invoice of the paid bill `billId`. */
+export async function assignBillCarrier(client, userId, billId, carrierId) {
+  const { status } = await getPayment(client, userId, billId);
+  if (status !== 'paid') throw new ApiError(409, 'BILL_NOT_PAID', `the payment has status "${status}"`);
+  await client.query('update bill_payments set carrier_id = $2 where id = $1', [billId, carrierId]);
+}
+
+export async function markCarrierBillsLinked(client, carrierId) {
+  await client.query('update bill_payments set invoice_linked = true where carrier_id = $1', [carrierId]);
 }

@@ -1,6 +1,6 @@
 import { summarizeBill } from '../../domain/bills/billSchema.js';
 import { ApiError } from '../core/errors.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 // A reference can repeat on every monthly bill, and a barcode's due date can be some days after the printed one.
 const SAME_BILL_DAY_COUNT = 14;

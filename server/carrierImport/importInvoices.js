@@ -11,6 +11,8 @@ import { runAccountTransaction } from '../mobileBarcode/platformAccount.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { DETAILS_JOB } from './requestImport.js';
 
+const FULL_IMPORT_INTERVAL = '7 days';
+
 function buildDraft({ sellerAddress, cardType, hiddenId, ...header }, carriersByKey, barcode) {
   const carrier = carriersByKey.get(getPlatformKey({ cardType, hiddenId }));
   return {
@@ -27,20 +29,25 @@ function needsDetail({ number, items, isVoid, deletedAt }) {
   return items.length === 0 && !isVoid && !deletedAt && !isMaskedNumber(number);
 }
 
-/** A carrier brings its earlier invoices when it is linked, so the last import counts only if it is later than every link. */
+/**
+ * An import lists the whole history when a carrier has been linked, because it brings its earlier invoices, and at
+ * intervals, because a seller can void an invoice after its draw.
+ */
 async function beginImport(client, account, platformCarriers) {
   await reconcileCarriers(client, account, platformCarriers);
-  const { startedAt, lastImportedAt, hasNewLink } = await client.queryRow(
-    `select clock_timestamp() as started_at, last_imported_at, exists (
-       select from carriers where user_id = $1 and date_trunc('milliseconds', linked_at) > last_imported_at
-     ) as has_new_link
+  const { startedAt, lastImportedAt, isFull } = await client.queryRow(
+    `select clock_timestamp() as started_at, last_imported_at,
+       coalesce(last_fully_imported_at < now() - $2::interval, true) or exists (
+         select from carriers where user_id = $1 and date_trunc('milliseconds', linked_at) > last_fully_imported_at
+       ) as is_full
      from mobile_barcodes where user_id = $1`,
-    [account.userId],
+    [account.userId, FULL_IMPORT_INTERVAL],
   );
-  const lastImportDate = lastImportedAt && !hasNewLink ? getTaipeiDate(Date.parse(lastImportedAt)) : null;
+  const lastImportDate = isFull ? null : getTaipeiDate(Date.parse(lastImportedAt));
   const carriers = await listAllCarriers(client, account);
   return {
     startedAt,
+    isFull,
     ranges: listImportRanges(lastImportDate, getTaipeiDate(Date.now())),
     carriersByKey: new Map(carriers.map((carrier) => [carrier.platformKey, carrier])),
   };
@@ -64,7 +71,7 @@ async function saveMonth({ jobs, log }, client, userId, drafts) {
   await jobs.publish('invoices.saved', { userId }, { client });
 }
 
-async function finishImport({ jobs }, client, userId, startedAt) {
+async function finishImport({ jobs }, client, userId, { startedAt, isFull }) {
   const { invoiceCount } = await client.queryRow(
     'select unannounced_count as invoice_count from mobile_barcodes where user_id = $1',
     [userId],
@@ -75,9 +82,10 @@ async function finishImport({ jobs }, client, userId, startedAt) {
     ]);
   }
   await client.query(
-    `update mobile_barcodes set import_status = 'fetchingItems', last_imported_at = $2, unannounced_count = 0
+    `update mobile_barcodes set import_status = 'fetchingItems', last_imported_at = $2, unannounced_count = 0,
+       last_fully_imported_at = case when $3 then $2 else last_fully_imported_at end
      where user_id = $1`,
-    [userId, startedAt],
+    [userId, startedAt, isFull],
   );
   await jobs.send(DETAILS_JOB, { userId }, { client });
 }
@@ -88,7 +96,7 @@ export async function importInvoices(app, platform, account) {
   const runTransaction = (callback) => runAccountTransaction(app.db, account, callback);
 
   const platformCarriers = await platform.listLinkedCarriers(credentials);
-  const { startedAt, ranges, carriersByKey } = await runTransaction((client) =>
+  const { startedAt, isFull, ranges, carriersByKey } = await runTransaction((client) =>
     beginImport(client, account, platformCarriers),
   );
   for (const range of ranges) {
@@ -96,5 +104,5 @@ export async function importInvoices(app, platform, account) {
     const drafts = headers.map((header) => buildDraft(header, carriersByKey, barcode));
     if (drafts.length > 0) await runTransaction((client) => saveMonth(app, client, userId, drafts));
   }
-  await runTransaction((client) => finishImport(app, client, userId, startedAt));
+  await runTransaction((client) => finishImport(app, client, userId, { startedAt, isFull }));
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { carrierSchema } from '../../domain/carrier/carrierSchema.js';
 import { verifyCodeSchema } from '../../domain/carrier/mobileBarcode.js';
+import { assignBillCarrier } from '../bills/queries.js';
 import { requestImport } from '../carrierImport/requestImport.js';
 import {
   runAccountTransaction,
@@ -20,6 +21,9 @@ import { startLink } from './startLink.js';
 const config = { rateLimit: { max: 30, timeWindow: '10 minutes' } };
 const deviceCodeSchema = z.object({
   verifyCode: verifyCodeSchema.optional().describe("The device's copy, which is refused when it is out of date."),
+});
+const linkOptionsSchema = deviceCodeSchema.extend({
+  billId: z.uuid().optional().describe('A paid bill, which gets `invoiceLinked` when the carrier becomes linked.'),
 });
 
 /** The routes that consult the platform. */
@@ -55,11 +59,17 @@ export async function registerLinkRoutes(app) {
       config,
       schema: {
         summary: 'Start linking a carrier',
-        body: carrierSchema.and(deviceCodeSchema),
+        body: carrierSchema.and(linkOptionsSchema),
         response: carrierResponse,
       },
     },
-    (request) => runAfterRefresh(request, (client, account) => startLink(client, account, request.body)),
+    (request) =>
+      runAfterRefresh(request, async (client, account) => {
+        const { userId, body } = request;
+        const carrier = await startLink(client, account, body);
+        if (body.billId) await assignBillCarrier(client, userId, body.billId, carrier.id);
+        return carrier;
+      }),
   );
 
   app.post(

@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { MAX_LABEL_LENGTH } from '../../domain/carrier/carrierSchema.js';
 import { getCarrierKind, redactCarrierId } from '../../domain/carrier/carrierTypes.js';
 import { getPlatformKey, matchCarriers } from '../../domain/carrier/matchCarriers.js';
+import { markCarrierBillsLinked } from '../bills/queries.js';
 import { insertCarrier, listAllCarriers, markLinked } from './queries.js';
 
 // The app confirms a link when the Ministry's page closes. This covers an app that was terminated before that.
@@ -45,6 +46,7 @@ export async function reconcileCarriers(client, owner, listedCarriers) {
       cardType: platformCarrier.cardType,
       platformKey: getPlatformKey(platformCarrier),
     });
+    await markCarrierBillsLinked(client, id);
     hasNewLink = true;
   }
   await failUnlistedCarriers(client, owner, platformCarriers.map(getPlatformKey));

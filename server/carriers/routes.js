@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { carrierRenameSchema } from '../../domain/carrier/carrierSchema.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { registerLinkRoutes } from './linkRoutes.js';
 import { listVisibleCarriers, removeCarrier, renameCarrier, reorderCarriers, restoreCarrier } from './queries.js';
 import { carrierListResponse, carrierParams, carrierResponse } from './schemas.js';

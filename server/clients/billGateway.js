@@ -1,5 +1,6 @@
 // The client of the bill gateway. docs/bill-pay.md has the contract.
 import { z } from 'zod';
+import { fetchSuccessfulResponse } from './http.js';
 
 // Shorter than the app's timeout, so that the app receives a pending payment instead of no response.
 const TIMEOUT_MS = 10_000;
@@ -19,6 +20,8 @@ const accountResultSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('rejected') }),
 ]);
 
+const revocationResultSchema = z.object({ status: z.literal('revoked') });
+
 const paymentResultSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('pending') }),
   z.object({ status: z.literal('paid'), receiptNumber: z.string() }),
@@ -28,16 +31,14 @@ const paymentResultSchema = z.discriminatedUnion('status', [
 /** Each method rejects when the outcome is unknown: on a timeout, or a status or body outside the contract. */
 export function createBillGateway({ billGatewayUrl, billGatewayKey }) {
   async function sendRequest(method, path, body) {
-    const response = await fetch(`${billGatewayUrl}${path}`, {
+    const response = await fetchSuccessfulResponse(`${billGatewayUrl}${path}`, {
       method,
       headers: { authorization: `Bearer ${billGatewayKey}`, ...(body && { 'content-type': 'application/json' }) },
       body: body && JSON.stringify(body),
       redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      timeoutMs: TIMEOUT_MS,
     });
-    if (response.ok) return response.json();
-    await response.body?.cancel();
-    throw new Error(`bill gateway ${method} ${path} returned HTTP ${response.status}`);
+    return response.json();
   }
 
   return {
@@ -46,7 +47,7 @@ export function createBillGateway({ billGatewayUrl, billGatewayKey }) {
     },
 
     async revokeAccount(token) {
-      await sendRequest('POST', '/revocations', { token });
+      revocationResultSchema.parse(await sendRequest('POST', '/revocations', { token }));
     },
 
     async createPayment(paymentId, payment) {

@@ -3,7 +3,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { parse as parseHtml } from 'node-html-parser';
 import { parseDate } from '../../domain/dates.js';
 import { buildPeriodId } from '../../domain/periods.js';
-import { fetchPublicText } from './fetchPublicData.js';
+import { fetchText } from './http.js';
 
 const PERIOD_PATTERN = /(\d{3})\s*年\s*(\d{1,2})\s*月?\s*[-~～、]\s*\d{1,2}/;
 const CLAIM_WINDOW_PATTERN = /領獎期間自(\d+年\d+月\d+日)起至(\d+年\d+月\d+日)止/;
@@ -43,14 +43,14 @@ function parseList(title, elements) {
 export function createDrawFeeds({ invoiceFeedUrl, drawArchiveUrl }) {
   /** Returns the latest six lists, without claim windows. */
   async function fetchRssLists() {
-    const items = rssParser.parse(await fetchPublicText(`${invoiceFeedUrl}/invoice.xml`), true).rss?.channel?.item;
+    const items = rssParser.parse(await fetchText(`${invoiceFeedUrl}/invoice.xml`), true).rss?.channel?.item;
     if (!items) throw new Error('invoice.xml has no RSS items');
     return items.map(({ title, description = '' }) => parseList(title, parseHtml(description).querySelectorAll('p')));
   }
 
   /** `fileName` is index.html for the latest period, and lastNumber.html for the previous one. */
   async function fetchPageList(fileName) {
-    const page = parseHtml(await fetchPublicText(`${invoiceFeedUrl}/${fileName}`));
+    const page = parseHtml(await fetchText(`${invoiceFeedUrl}/${fileName}`));
     // The navigation bar names both periods. The link to the page itself names its own.
     const titles = page.querySelectorAll(`a[href="${fileName}"]`).map((link) => link.text);
     return parseList(titles.join(), page.querySelectorAll('tr'));
@@ -59,7 +59,7 @@ export function createDrawFeeds({ invoiceFeedUrl, drawArchiveUrl }) {
   /** Returns null when the archive has no page for `periodId`. */
   async function fetchArchiveList(periodId) {
     try {
-      const page = parseHtml(await fetchPublicText(`${drawArchiveUrl}/ETW183W2_${periodId.slice(0, 5)}/`));
+      const page = parseHtml(await fetchText(`${drawArchiveUrl}/ETW183W2_${periodId.slice(0, 5)}/`));
       const rows = page.querySelectorAll('tr');
       return parseList(rows.map((row) => row.text).join(), rows);
     } catch (error) {

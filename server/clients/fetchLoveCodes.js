@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { LOVE_CODE_PATTERN } from '../../domain/loveCodes.js';
 import { parseBatch } from '../../domain/sync/parseBatch.js';
-import { fetchPublicData } from './fetchPublicData.js';
+import { fetchSuccessfulResponse } from './http.js';
 
 const PAGE_SIZE = 500;
 const MAX_ROW_COUNT = 20_000;
@@ -26,7 +26,7 @@ const rowSchema = z
 export async function fetchLoveCodes({ loveCodesUrl }) {
   const rows = [];
   while (rows.length <= MAX_ROW_COUNT) {
-    const response = await fetchPublicData(`${loveCodesUrl}?limit=${PAGE_SIZE}&offset=${rows.length}`);
+    const response = await fetchSuccessfulResponse(`${loveCodesUrl}?limit=${PAGE_SIZE}&offset=${rows.length}`);
     const pageRows = z.array(z.unknown()).parse(await response.json());
     if (pageRows.length === 0) return uniqBy(parseBatch(rowSchema, rows).records, ({ code }) => code);
     rows.push(...pageRows);

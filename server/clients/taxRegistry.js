@@ -2,9 +2,7 @@
 import { pipeline } from 'node:stream';
 import { parse } from 'csv-parse';
 import { noop } from 'es-toolkit';
-import { fetchPublicData } from './fetchPublicData.js';
-
-export const REGISTRY_TIMEOUT_SECONDS = 60 * 60;
+import { DOWNLOAD_LIMITS, fetchSuccessfulResponse } from './http.js';
 
 // Business names contain stray quotes. The size limit stops an unclosed one from buffering the rest of the file.
 const CSV_OPTIONS = { bom: true, relax_quotes: true, relax_column_count: true, max_record_size: 100_000 };
@@ -45,7 +43,7 @@ async function* parseBusinesses(records) {
  * where a missing value is ''.
  */
 export async function openTaxRegistry(url) {
-  const response = await fetchPublicData(url, REGISTRY_TIMEOUT_SECONDS * 1000);
+  const response = await fetchSuccessfulResponse(url, DOWNLOAD_LIMITS);
   // An error of either stream destroys the parser, and so reaches the consumer.
   return parseBusinesses(pipeline(response.body, parse(CSV_OPTIONS), noop));
 }

@@ -42,7 +42,7 @@ export default async function registerCloudPrizeJobs(app) {
     async handler({ periodId }) {
       if (!(await listUnexpiredDraws(db)).some(({ id }) => id === periodId)) return;
       if (!(await db.queryRow(`select from invoices where ${IS_CLOUD_INVOICE} limit 1`, [periodId]))) return;
-      const urlsByTier = (await fetchCloudPrizeUrls(app.config))[periodId];
+      const urlsByTier = await fetchCloudPrizeUrls(app.config, periodId);
       const loadedList = await findLoadedList(periodId);
       // A file name has the time of publication, so a corrected list has a new URL.
       if (urlsByTier && !isEqual(urlsByTier, loadedList?.urlsByTier)) await loadCloudPrizes(app, periodId, urlsByTier);
@@ -67,7 +67,7 @@ export default async function registerCloudPrizeJobs(app) {
     events: ['invoices.saved'],
     async handler({ userId }) {
       for (const draw of await listUnexpiredDraws(db)) {
-        const condition = `${IS_CLOUD_INVOICE} and user_id = $2 and not is_cloud_checked`;
+        const condition = `${IS_CLOUD_INVOICE} and user_id = $2 and starts_with(id, $1) and not is_cloud_checked`;
         if (!(await db.queryRow(`select from invoices where ${condition} limit 1`, [draw.id, userId]))) continue;
         await checkMembers(draw, [userId], { isRecheck: false });
         if (await findLoadedList(draw.id)) continue;

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { sum } from 'es-toolkit';
 import { CLOUD_TIERS, downloadFile } from '../clients/cloudPrizeFiles.js';
-import { readPdfNumbers } from './readPdfNumbers.js';
+import { EXTRACTION_TIMEOUT_MS, readPdfNumbers } from './readPdfNumbers.js';
 
 /** The Ministry announces round counts, such as 30, 16,000, 100,000 and 4,350,000. Any other is a misreading. */
 const COUNT_DIVISORS_BY_TIER = { cloudMillion: 5, cloud2000: 100, cloud800: 100, cloud500: 100 };
@@ -31,22 +31,27 @@ async function insertNumbers(client, periodId, filePaths) {
   CLOUD_TIERS.forEach((tier, index) => assertCompleteList(tier, countsPerPageByFile[index]));
 }
 
+async function replaceLists(jobs, client, { periodId, urlsByTier, filePaths }) {
+  await client.query('delete from cloud_prize_lists where period_id = $1', [periodId]);
+  const { rowCount } = await client.query(
+    'insert into cloud_prize_lists (period_id, urls_by_tier) values ($1, $2) on conflict do nothing',
+    [periodId, urlsByTier],
+  );
+  // Another instance has just loaded the period.
+  if (rowCount === 0) return;
+  await insertNumbers(client, periodId, filePaths);
+  await jobs.send('match-cloud-prizes', { periodId }, { client });
+}
+
 /** Replaces a period's lists of all four tiers and enqueues their matching. After any failure, nothing has changed. */
 export async function loadCloudPrizes({ db, jobs }, periodId, urlsByTier) {
   const downloadDirectory = await mkdtemp(path.join(tmpdir(), 'piaoji-cloud-prizes-'));
   const filePaths = CLOUD_TIERS.map((tier) => path.join(downloadDirectory, `${tier}.pdf`));
   try {
     for (const [index, tier] of CLOUD_TIERS.entries()) await downloadFile(urlsByTier[tier], filePaths[index]);
-    await db.runTransaction(async (client) => {
-      await client.query('delete from cloud_prize_lists where period_id = $1', [periodId]);
-      const { rowCount } = await client.query(
-        'insert into cloud_prize_lists (period_id, urls_by_tier) values ($1, $2) on conflict do nothing',
-        [periodId, urlsByTier],
-      );
-      // Another instance has just loaded the period.
-      if (rowCount === 0) return;
-      await insertNumbers(client, periodId, filePaths);
-      await jobs.send('match-cloud-prizes', { periodId }, { client });
+    await db.runTransaction((client) => replaceLists(jobs, client, { periodId, urlsByTier, filePaths }), {
+      // The transaction is idle while the child process opens a file.
+      idleTimeoutMs: EXTRACTION_TIMEOUT_MS,
     });
   } finally {
     await rm(downloadDirectory, { recursive: true });

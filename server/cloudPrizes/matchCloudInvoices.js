@@ -1,5 +1,5 @@
 import { CLOUD_TIERS } from '../clients/cloudPrizeFiles.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 /**
  * Compares the cloud invoices of `userIds` in one period with its lists, if they are loaded, on all 10 characters.

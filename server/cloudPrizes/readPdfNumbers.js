@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 const SCRIPT_PATH = fileURLToPath(new URL('printPdfNumbers.js', import.meta.url));
 const MAX_HEAP_MB = 512;
-const TIMEOUT_MS = 60 * 60_000;
+export const EXTRACTION_TIMEOUT_MS = 60 * 60_000;
 
 /**
  * Awaits `onPage({ fileIndex, numbers })` for each page of `filePaths`, with the invoice numbers in its text.
@@ -15,7 +15,7 @@ const TIMEOUT_MS = 60 * 60_000;
 export async function readPdfNumbers(filePaths, onPage) {
   const child = spawn(process.execPath, [`--max-old-space-size=${MAX_HEAP_MB}`, SCRIPT_PATH, ...filePaths], {
     stdio: ['ignore', 'pipe', 'pipe'],
-    timeout: TIMEOUT_MS,
+    timeout: EXTRACTION_TIMEOUT_MS,
   });
 
   async function readPages() {

@@ -1,8 +1,7 @@
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
-/** Locks the member until the transaction ends, so that their coin changes run one at a time. Returns the balance. */
-export async function lockBalance(client, userId) {
-  const { coins } = await client.queryRow('select coins from users where id = $1 for no key update', [userId]);
+export async function readBalance(client, userId) {
+  const { coins } = await client.queryRow('select coins from users where id = $1', [userId]);
   return coins;
 }
 
@@ -35,7 +34,7 @@ export async function addLedgerEntries(client, entries) {
 /** Adds one entry, as `addLedgerEntries` does, and returns the member's new balance. */
 export async function addLedgerEntry(client, entry) {
   await addLedgerEntries(client, [entry]);
-  return lockBalance(client, entry.userId);
+  return readBalance(client, entry.userId);
 }
 
 /** Returns those of `references` that the member's ledger has under `reason`. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { localizedTextSchema } from '../../domain/rewards/catalog.js';
+import { buildPage } from '../core/pagination.js';
 
 const PAGE_SIZE = 50;
 
@@ -28,8 +29,8 @@ export default async function registerCoinRoutes(app) {
          from coin_ledger where user_id = $1 and id < $2 order by id desc limit $3`,
         [userId, query.before ?? Number.MAX_SAFE_INTEGER, PAGE_SIZE + 1],
       );
-      const entries = rows.slice(0, PAGE_SIZE);
-      return { entries, nextCursor: rows.length > PAGE_SIZE ? entries.at(-1).id : null };
+      const { pageRows, nextCursor } = buildPage(rows, PAGE_SIZE);
+      return { entries: pageRows, nextCursor };
     },
   );
 }

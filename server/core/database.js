@@ -3,6 +3,8 @@ import pg from 'pg';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const TRANSACTION_IDLE_TIMEOUT_MS = 60_000;
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ);
@@ -36,6 +38,9 @@ export function createDatabase({ databaseUrl, log }) {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query to a host that has lost power waits forever and keeps its connection.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
   });
   // A lost connection emits "error", on the pool too if it was idle. Without listeners that would end the process.
@@ -45,12 +50,13 @@ export function createDatabase({ databaseUrl, log }) {
   /**
    * Runs `callback(client)` in a transaction and returns its result. The callback must query through `client` only:
    * waiting for a second connection can exhaust the pool. `client.connection` is the pg client, for COPY streams.
+   * PostgreSQL rolls back after `idleTimeoutMs` without a statement, which releases the locks of a frozen instance.
    */
-  async function runTransaction(callback) {
+  async function runTransaction(callback, { idleTimeoutMs = TRANSACTION_IDLE_TIMEOUT_MS } = {}) {
     const connection = await pool.connect();
     let rollbackError;
     try {
-      await connection.query('begin');
+      await connection.query(`begin; set local idle_in_transaction_session_timeout = ${idleTimeoutMs}`);
       const result = await callback({ ...createClient(connection), connection });
       await connection.query('commit');
       return result;

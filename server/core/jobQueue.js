@@ -15,6 +15,16 @@ const DEFAULT_QUEUE_OPTIONS = { retryLimit: 5, retryDelay: 30, retryBackoff: tru
  * @property {object} [queueOptions] pg-boss queue options, such as `retryLimit` or `expireInSeconds`.
  */
 
+/** Workers skip a locked job. Returns whether a job with `singletonKey` is still waiting. */
+async function lockWaitingJob(client, name, singletonKey) {
+  const { rowCount } = await client.query(
+    `select from pgboss.job
+     where name = $1 and coalesce(singleton_key, '') = $2 and state = 'created' and policy = 'short' for share`,
+    [name, singletonKey],
+  );
+  return rowCount > 0;
+}
+
 /** Creates the job queue on pg-boss. A job is dropped when one with equal data is already waiting in its queue. */
 export function createJobQueue({ db, log }) {
   const boss = new PgBoss({ db: { executeSql: (text, values) => db.pool.query(text, values) } });
@@ -27,11 +37,14 @@ export function createJobQueue({ db, log }) {
   }
 
   /** Enqueues a job. With `client`, the job commits with that transaction. Other options are those of pg-boss. */
-  function send(name, data = {}, { client = db, ...options } = {}) {
+  async function send(name, data = {}, { client = db, ...options } = {}) {
     if (!definitions.has(name)) throw new Error(`no job is defined with name "${name}"`);
     // `startAfter` is part of the key so that a delayed job does not suppress an immediate one.
     const singletonKey = JSON.stringify([data, Boolean(options.startAfter)]);
-    return boss.send(name, data, { singletonKey, ...options, db: { executeSql: client.query } });
+    const insertJob = () => boss.send(name, data, { singletonKey, ...options, db: { executeSql: client.query } });
+    const isDropped = !(await insertJob());
+    // The waiting job replaces this one, so it must not start before the transaction's changes are visible.
+    if (isDropped && client !== db && !(await lockWaitingJob(client, name, singletonKey))) await insertJob();
   }
 
   /** Enqueues each job that subscribes to `event`. pg-boss's own `publish` is avoided because it ignores errors. */

@@ -3,6 +3,8 @@ export function registerProcessHandlers(app) {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
       app.log.info({ signal }, 'server stopping');
+      // `close` waits for connections, and one whose request ends later would stay open for over a minute.
+      app.server.keepAliveTimeout = 1;
       await app.close();
       process.exit();
     });

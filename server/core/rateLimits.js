@@ -2,6 +2,8 @@ import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { ApiError } from './errors.js';
 import { hashText } from './hashText.js';
 
+const DEFAULT_RATE_LIMIT = { max: 1_200, timeWindow: '1 minute' };
+
 /** Counts one request in the fixed window of `key`. Keys are hashed because they hold IP and e-mail addresses. */
 function incrementCounter(db, key, windowMs) {
   return db.queryRow(
@@ -29,11 +31,14 @@ export async function resetRateLimit(db, { key }) {
   await db.query('delete from rate_limits where key_hash = $1', [hashText(key)]);
 }
 
-/** Enables the route option `config.rateLimit`, counted per member, or per IP address on a public route. */
+/**
+ * Limits requests per member, or per IP address on a public route. A route with `config.rateLimit` has its own
+ * counter, or none when that is false. All other routes share the default limit.
+ */
 export async function registerRateLimits(app) {
   class PostgresStore {
     constructor({ routeInfo }) {
-      this.routeKey = `${routeInfo?.method} ${routeInfo?.url}`;
+      this.routeKey = routeInfo ? `${routeInfo.method} ${routeInfo.url}` : 'default';
     }
 
     incr(key, callback, windowMs) {
@@ -49,7 +54,7 @@ export async function registerRateLimits(app) {
   }
 
   await app.register(rateLimit, {
-    global: false,
+    ...DEFAULT_RATE_LIMIT,
     store: PostgresStore,
     allowList: app.config.rateLimitAllowList,
     keyGenerator: (request) => request.userId ?? normalizeIP(request.ip),

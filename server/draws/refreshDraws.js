@@ -1,6 +1,6 @@
 import { groupBy, orderBy, pick } from 'es-toolkit';
 import { getTaipeiDate, getTaipeiTimestamp } from '../../domain/dates.js';
-import { addPeriods, getDrawDate, getNextDrawPeriodId } from '../../domain/periods.js';
+import { addPeriods, getDrawDate, getNextDrawPeriodId, PERIOD_ID_PATTERN } from '../../domain/periods.js';
 import { createDrawFeeds } from '../clients/drawFeeds.js';
 import { createPlatformClient } from '../clients/platform/createPlatformClient.js';
 import { findDraw } from './queries.js';
@@ -36,7 +36,7 @@ async function fetchRecentLists(app) {
   for (const { reason } of results) {
     if (reason) app.log.warn({ err: reason }, 'source of winning numbers failed');
   }
-  return results.flatMap(({ value }) => value ?? []).filter(({ id }) => id);
+  return results.flatMap(({ value }) => value ?? []).filter(({ id }) => PERIOD_ID_PATTERN.test(id));
 }
 
 /** Stores the first acceptable of one period's `lists`, with the announced claim window. Returns whether one was. */

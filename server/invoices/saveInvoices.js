@@ -4,7 +4,7 @@ import { resolveMaskedInvoices } from '../../domain/invoices/resolveMaskedInvoic
 import { invoiceSchema } from '../../domain/invoices/schema.js';
 import { isMaskedNumber } from '../../domain/prizes.js';
 import { parseBatch } from '../../domain/sync/parseBatch.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { queryInvoices, upsertInvoices } from './queries.js';
 
 /**

@@ -1,5 +1,5 @@
 import { ApiError } from '../core/errors.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 const RETENTION_DAYS = 7;
 const QUOTA_BYTES = 50 * 1024 * 1024;

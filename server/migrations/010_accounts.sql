@@ -37,6 +37,7 @@ create table idempotency_keys (
   created_at timestamptz not null default now(),
   primary key (user_id, key)
 );
+create index on idempotency_keys (created_at);
 
 -- Unlogged: counting a request writes no WAL, and a database crash only resets the counters.
 create unlogged table rate_limits (
@@ -56,3 +57,4 @@ create table notifications (
   primary key (user_id, id),
   unique (user_id, type, dedupe_key)
 );
+create index on notifications (created_at);

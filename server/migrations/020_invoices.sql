@@ -21,6 +21,8 @@ create table invoices (
   carrier_id text,
   carrier_name text,
   items jsonb not null default '[]',
+  -- Lets a sync page be limited by size without reading the items.
+  items_byte_count integer not null generated always as (octet_length(items::text)) stored,
   note text not null default '',
   claimed_at timestamptz,
   is_void boolean not null default false,

@@ -7,6 +7,8 @@ create table mobile_barcodes (
     check (import_status in ('off', 'rejected', 'importing', 'fetchingItems', 'idle', 'failed')),
   -- When the last complete import began to list invoices.
   last_imported_at timestamptz,
+  -- The same for the last import that listed the platform's whole history.
+  last_fully_imported_at timestamptz,
   -- Invoices added since the last notification. It lets an import that needed retries notify once.
   unannounced_count integer not null default 0,
   check ((encrypted_verify_code is null) = (import_status in ('off', 'rejected')))

@@ -37,6 +37,8 @@ create table bill_payments (
   status text not null default 'submitted' check (status in ('submitted', 'paid', 'failed')),
   failure_code text,
   receipt_number text,
+  -- The carrier whose link sets invoice_linked.
+  carrier_id uuid references carriers on delete set null,
   invoice_linked boolean not null default false,
   created_at timestamptz not null default now(),
   -- When the first gateway request started.
@@ -46,4 +48,5 @@ create table bill_payments (
 create index on bill_payments (user_id, created_at, id);
 create index on bill_payments (user_id, ltrim(reference, '0'));
 create index on bill_payments (bank_account_id);
+create index on bill_payments (carrier_id) where carrier_id is not null;
 create index on bill_payments (created_at) where status = 'submitted';

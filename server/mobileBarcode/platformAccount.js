@@ -2,7 +2,7 @@
 // different bytes, so `encryptedVerifyCode` also tells whether the member has changed either of them since.
 import { hasPlatformCode, PLATFORM_CODES } from '../clients/platform/errors.js';
 import { ApiError } from '../core/errors.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { decryptVerifyCode } from './verifyCodeCipher.js';
 
 /** The member has no verification code that the platform accepts, or has replaced it during the operation. */
@@ -12,7 +12,7 @@ export class VerifyCodeRequiredError extends ApiError {
   }
 }
 
-async function loadPlatformAccount({ db, config }, userId) {
+async function loadPlatformAccount({ db, config, log }, userId) {
   const row = await db.queryRow(
     `select code, encrypted_verify_code from mobile_barcodes join users on users.id = user_id
      where user_id = $1 and encrypted_verify_code is not null and deletion_requested_at is null`,
@@ -21,6 +21,11 @@ async function loadPlatformAccount({ db, config }, userId) {
   if (!row) throw new VerifyCodeRequiredError();
   const { code: barcode, encryptedVerifyCode } = row;
   const verifyCode = decryptVerifyCode(config.encryptionKey, userId, encryptedVerifyCode);
+  if (verifyCode === null) {
+    // The stored code is kept, so that restoring the previous key resumes the imports.
+    log.error({ userId }, 'verification code does not match ENCRYPTION_KEY');
+    throw new VerifyCodeRequiredError();
+  }
   return { userId, barcode, encryptedVerifyCode, credentials: { uuid: userId, barcode, verifyCode } };
 }
 

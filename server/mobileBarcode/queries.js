@@ -1,9 +1,17 @@
-export function findMobileBarcode(client, userId) {
-  return client.queryRow(
-    `select user_id, code, encrypted_verify_code is not null as verify_code_stored, import_status, last_imported_at
-     from mobile_barcodes where user_id = $1`,
+import { decryptVerifyCode } from './verifyCodeCipher.js';
+
+/** A verification code that ENCRYPTION_KEY cannot decrypt is reported as rejected, so that the app asks for it. */
+export async function findMobileBarcode({ db, config: { encryptionKey } }, userId) {
+  const row = await db.queryRow(
+    'select user_id, code, encrypted_verify_code, import_status, last_imported_at from mobile_barcodes where user_id = $1',
     [userId],
   );
+  if (!row) return null;
+  const { encryptedVerifyCode, ...barcode } = row;
+  if (encryptedVerifyCode && encryptionKey && !decryptVerifyCode(encryptionKey, userId, encryptedVerifyCode)) {
+    return { ...barcode, verifyCodeStored: false, importStatus: 'rejected' };
+  }
+  return { ...barcode, verifyCodeStored: encryptedVerifyCode !== null };
 }
 
 /** Another `code` than the stored one discards the verification code and the import state. */

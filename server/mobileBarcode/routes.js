@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { barcodeSetupSchema } from '../../domain/carrier/mobileBarcode.js';
 import { requestImport } from '../carrierImport/requestImport.js';
 import { reconcileCarriers } from '../carriers/reconcileCarriers.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { VerifyCodeRequiredError } from './platformAccount.js';
 import { assertCarrierCapability, convertPlatformError, createInteractiveClient } from './platformRequests.js';
 import {
@@ -28,7 +28,7 @@ export default async function registerMobileBarcodeRoutes(app) {
   app.setErrorHandler(convertPlatformError);
 
   async function buildResponse({ userId }) {
-    return { mobileBarcode: await findMobileBarcode(app.db, userId) };
+    return { mobileBarcode: await findMobileBarcode(app, userId) };
   }
 
   function verifyCredentials(credentials) {

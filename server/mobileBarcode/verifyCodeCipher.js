@@ -11,10 +11,15 @@ export function encryptVerifyCode(key, userId, verifyCode) {
   return Buffer.concat([iv, cipher.update(verifyCode), cipher.final(), cipher.getAuthTag()]);
 }
 
+/** Returns null when the code was encrypted with another `key` or for another member. */
 export function decryptVerifyCode(key, userId, encryptedVerifyCode) {
   const decipher = createDecipheriv(ALGORITHM, key, encryptedVerifyCode.subarray(0, IV_LENGTH))
     .setAAD(Buffer.from(userId))
     .setAuthTag(encryptedVerifyCode.subarray(-TAG_LENGTH));
   const ciphertext = encryptedVerifyCode.subarray(IV_LENGTH, -TAG_LENGTH);
-  return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+  try {
+    return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+  } catch {
+    return null;
+  }
 }

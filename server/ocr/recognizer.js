@@ -8,8 +8,6 @@ import { ApiError } from '../core/errors.js';
 
 // The first language is the primary one, and the invoice number is Latin.
 const LANGUAGES = ['eng', 'chi_tra'];
-// The app stops waiting after 15 s.
-const RECOGNITION_TIMEOUT_MS = 12_000;
 // Page segmentation separates the text from the barcodes. `debug_file` keeps diagnostics out of the server's log.
 const RECOGNITION_OPTIONS = { tessedit_pageseg_mode: PSM.AUTO, rotateAuto: true, debug_file: '/dev/null' };
 // Tesseract inserts spaces between Chinese characters.
@@ -34,17 +32,17 @@ async function startWorker() {
 }
 
 /** Resolves to the lines of text in `image`. Each image has its own worker, so none of it stays in memory. */
-export async function recognizeLines(image) {
+export async function recognizeLines(image, timeoutMs) {
   const worker = await startWorker();
   try {
-    const { data } = await withTimeout(() => worker.recognize(image, RECOGNITION_OPTIONS), RECOGNITION_TIMEOUT_MS);
+    const { data } = await withTimeout(() => worker.recognize(image, RECOGNITION_OPTIONS), timeoutMs);
     return data.text
       .replace(CHINESE_SPACE_PATTERN, '')
       .split('\n')
       .filter((line) => line.trim() !== '');
   } catch (error) {
     if (error instanceof TimeoutError) {
-      throw new ApiError(422, 'OCR_TIMEOUT', `recognition exceeded ${RECOGNITION_TIMEOUT_MS} ms`);
+      throw new ApiError(422, 'OCR_TIMEOUT', `recognition exceeded ${timeoutMs} ms`);
     }
     throw new ApiError(400, 'OCR_IMAGE_INVALID', `image could not be decoded: ${error}`);
   } finally {

@@ -10,6 +10,8 @@ const IMAGE_TYPES = ['jpeg', 'png'];
 // A recognition occupies one core for seconds.
 const MAX_RUNNING_COUNT = 2;
 const MAX_ACCEPTED_COUNT = 6;
+// The app stops waiting after 15 s.
+const RECOGNITION_TIMEOUT_MS = 12_000;
 
 /** Checks the header only, because a small file can decode to gigabytes of pixels. */
 function validateImage(image) {
@@ -36,7 +38,7 @@ export default async function registerOcrRoutes(app) {
     acceptedCount += 1;
     await semaphore.acquire();
     try {
-      return await recognizeLines(image);
+      return await recognizeLines(image, RECOGNITION_TIMEOUT_MS);
     } finally {
       semaphore.release();
       acceptedCount -= 1;

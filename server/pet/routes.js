@@ -1,13 +1,14 @@
 import { getTaipeiDate } from '../../domain/dates.js';
-import { addLedgerEntry, lockBalance } from '../coins/ledger.js';
+import { addLedgerEntry } from '../coins/ledger.js';
 import { payoutSchema } from '../coins/payoutSchema.js';
 import { ApiError } from '../core/errors.js';
 import { idempotencyHeadersSchema, runIdempotentTransaction } from '../core/idempotency.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { petSchema } from './petSchema.js';
 import { readPet } from './queries.js';
 
 async function collectGift(client, userId) {
-  await lockBalance(client, userId);
+  await lockMembers(client, [userId]);
   const nowMs = Date.now();
   const { giftCoins, isGiftCollected } = await readPet(client, userId, nowMs);
   if (isGiftCollected) throw new ApiError(409, 'GIFT_ALREADY_COLLECTED', "today's gift is already collected");

@@ -4,7 +4,7 @@ import { addLedgerEntry } from '../coins/ledger.js';
 import { payoutSchema } from '../coins/payoutSchema.js';
 import { ApiError } from '../core/errors.js';
 import { idempotencyHeadersSchema, runIdempotentTransaction } from '../core/idempotency.js';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 const BONUS_COINS = 30;
 

@@ -8,8 +8,8 @@ const BATCH_SIZE = 25;
 const MAX_ATTEMPT_COUNT = 3;
 // Sellers have 48 hours to upload an invoice.
 const RETRY_INTERVAL = '2 days';
-// An invalid period, an invalid parameter and an exhausted quota concern one invoice, and no retry changes them.
-const FINAL_CODES = [902, 903, PLATFORM_CODES.quotaExceeded];
+// These concern one invoice, and no retry changes them.
+const FINAL_CODES = [PLATFORM_CODES.invalidPeriod, PLATFORM_CODES.invalidParameter, PLATFORM_CODES.quotaExceeded];
 
 const DUE_INVOICES = `
   from invoices left join item_lookups on item_lookups.user_id = invoices.user_id and invoice_id = id

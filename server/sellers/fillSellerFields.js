@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import { lockMembers } from '../sync/lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 const MEMBER_BATCH_SIZE = 200;
 

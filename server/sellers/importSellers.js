@@ -39,10 +39,10 @@ async function* formatCopyChunks(businesses) {
 }
 
 /** Merges the tax registry at `url` into the seller directory in one transaction: a failed run changes nothing. */
-export function importSellers(db, url) {
-  return db.runTransaction(async (client) => {
+export async function importSellers(db, url) {
+  const businesses = await openTaxRegistry(url);
+  await db.runTransaction(async (client) => {
     await client.query('create temporary table imported_sellers (like sellers) on commit drop');
-    const businesses = await openTaxRegistry(url);
     const copyStream = client.connection.query(copyStreams.from('copy imported_sellers from stdin (format csv)'));
     await pipeline(formatCopyChunks(businesses), copyStream);
     if (copyStream.rowCount === 0) throw new Error(`tax registry at ${url} lists no business`);

@@ -1,5 +1,4 @@
 import { createPlatformClient } from '../clients/platform/createPlatformClient.js';
-import { REGISTRY_TIMEOUT_SECONDS } from '../clients/taxRegistry.js';
 import { fetchMissingItems, listMembersWithMissingItems } from './fetchMissingItems.js';
 import { fillSellerFields, fillSellerFieldsOfAllMembers } from './fillSellerFields.js';
 import { importSellers } from './importSellers.js';
@@ -9,7 +8,7 @@ function defineDirectoryJobs({ config, db, jobs }) {
     name: 'import-sellers',
     cron: '0 3 * * 0',
     // "stately" allows one running job, so that instances that start together do not import in parallel.
-    queueOptions: { policy: 'stately', expireInSeconds: 2 * REGISTRY_TIMEOUT_SECONDS, retryDelay: 600 },
+    queueOptions: { policy: 'stately', expireInSeconds: 2 * 60 * 60, retryDelay: 600 },
     async handler() {
       await importSellers(db, config.taxRegistryUrl);
       await fillSellerFieldsOfAllMembers(db);

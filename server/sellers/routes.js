@@ -7,7 +7,7 @@ export default async function registerSellerRoutes(app) {
   app.get(
     '/chain-stores',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimit: { max: 120, timeWindow: '1 minute' } },
       schema: { summary: 'Download the branches of the main chains', response: { 200: chainStoresSchema } },
     },
     async (request, reply) => {

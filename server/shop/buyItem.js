@@ -1,7 +1,8 @@
 import { getUnavailableCode, isPetItem } from '../../domain/rewards/shop.js';
-import { addLedgerEntry, lockBalance } from '../coins/ledger.js';
+import { addLedgerEntry, readBalance } from '../coins/ledger.js';
 import { ApiError } from '../core/errors.js';
 import { givePetItem, readPet } from '../pet/queries.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { listShopItems } from './queries.js';
 
 function checkPurchase(item, balance, expectedPriceCoins = item.priceCoins) {
@@ -28,10 +29,10 @@ async function reserveStock(client, itemId) {
 
 /** Charges the member for an item and delivers it. `client` is in a transaction, which a refusal rolls back. */
 export async function buyItem(client, userId, { itemId, expectedPriceCoins }) {
-  const balance = await lockBalance(client, userId);
+  await lockMembers(client, [userId]);
   const item = (await listShopItems(client, userId)).find(({ id }) => id === itemId);
   if (!item) throw new ApiError(404, 'ITEM_NOT_FOUND', `no listed item has id "${itemId}"`);
-  checkPurchase(item, balance, expectedPriceCoins);
+  checkPurchase(item, await readBalance(client, userId), expectedPriceCoins);
 
   const isGoods = item.kind === 'goods';
   const purchase = await client.queryRow(

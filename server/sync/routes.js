@@ -6,7 +6,7 @@ import { changesQuerySchema, changesSchema, uploadResultSchema, uploadSchema } f
 
 const MAX_UPLOAD_BYTES = 8 * 1024 * 1024;
 const MAX_INLINE_LOOKUP_COUNT = 50;
-const RATE_LIMIT = { max: 600, timeWindow: 60_000 };
+const RATE_LIMIT = { max: 600, timeWindow: '1 minute' };
 
 export default async function registerSyncRoutes(app) {
   async function saveUploadedRecords(client, userId, kind, records) {

@@ -2,7 +2,7 @@ import { mergeBatch } from '../../domain/sync/mergeBatch.js';
 import { parseBatch } from '../../domain/sync/parseBatch.js';
 import { mergeRecords, RECORD_SCHEMAS } from '../../domain/sync/records.js';
 import { getEarliestTimestamp } from '../../domain/sync/timestamps.js';
-import { lockMembers } from './lockMembers.js';
+import { lockMembers } from '../users/lockMembers.js';
 
 /** Validates uploaded records of one `kind`, and stores those that are newer. Returns `{ rejections }`. */
 export async function saveRecords(client, userId, kind, uploadedRecords) {

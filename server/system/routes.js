@@ -8,7 +8,7 @@ export default async function registerSystemRoutes(app) {
   app.get(
     '/health',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimit: false },
       schema: { summary: 'Check that the server reaches its database', response: { 200: healthSchema } },
     },
     async () => {
@@ -22,7 +22,7 @@ export default async function registerSystemRoutes(app) {
   app.get(
     '/capabilities',
     {
-      config: { isPublic: true },
+      config: { isPublic: true, rateLimit: false },
       schema: { summary: 'List the optional features that are configured', response: { 200: capabilitiesSchema } },
     },
     async () => app.capabilities,

@@ -1,5 +1,7 @@
 // A community goal keeps a running total, so that reading it costs the same for any number of members.
 import { countTaskEvents } from '../../domain/rewards/tasks.js';
+import { lockMembers } from '../users/lockMembers.js';
+import { findUser } from '../users/queries.js';
 import { listActiveTasks, readActivity } from './queries.js';
 
 /** Returns a map from each of `cycleIds` that has a total to the invoice count of all members but `userId`. */
@@ -30,9 +32,9 @@ async function saveContribution(client, userId, cycleId, invoiceCount) {
 
 /** Recounts the member's part of each community goal. `client` is in a transaction. */
 export async function updateContributions(client, userId, today) {
-  const member = await client.queryRow('select id from users where id = $1 for no key update', [userId]);
+  await lockMembers(client, [userId]);
   const tasks = (await listActiveTasks(client, today)).filter(({ kind }) => kind === 'community');
-  if (!member || tasks.length === 0) return;
+  if (tasks.length === 0 || !(await findUser(client, userId))) return;
 
   const activity = await readActivity(client, userId);
   for (const task of tasks) {

@@ -1,7 +1,8 @@
 import { getTaipeiDate } from '../../domain/dates.js';
 import { countRecommendingInvoices, countTaskEvents, getTaskState } from '../../domain/rewards/tasks.js';
-import { addLedgerEntry, findRecordedReferences, lockBalance } from '../coins/ledger.js';
+import { addLedgerEntry, findRecordedReferences } from '../coins/ledger.js';
 import { ApiError } from '../core/errors.js';
+import { lockMembers } from '../users/lockMembers.js';
 import { readOtherContributions } from './community.js';
 import { listActiveTasks, readActivity } from './queries.js';
 
@@ -49,7 +50,7 @@ async function awardTitle(client, userId, titleId) {
 }
 
 export async function claimTask(client, userId, taskId) {
-  await lockBalance(client, userId);
+  await lockMembers(client, [userId]);
   const task = (await listMemberTasks(client, userId)).find(({ id }) => id === taskId);
   if (!task) throw new ApiError(404, 'TASK_NOT_FOUND', `no active task has id "${taskId}"`);
   if (task.state === 'claimed') throw new ApiError(409, 'TASK_ALREADY_CLAIMED', `task "${taskId}" is already claimed`);

@@ -31,6 +31,15 @@ export async function getPasswordHash(client, userId) {
   return passwordHash;
 }
 
+/** Returns whether a user has these credentials, and keeps them unchanged until `client`'s transaction ends. */
+export async function lockCredentials(client, { email, passwordHash }) {
+  const { rowCount } = await client.query('select from users where email = $1 and password_hash = $2 for share', [
+    email,
+    passwordHash,
+  ]);
+  return rowCount > 0;
+}
+
 export async function setPasswordHash(client, userId, passwordHash) {
   await client.query('update users set password_hash = $2 where id = $1', [userId, passwordHash]);
 }

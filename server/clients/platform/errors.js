@@ -3,6 +3,7 @@ export const PLATFORM_CODES = {
   success: 200,
   rateLimited: 429,
   periodNotFound: 901,
+  invalidPeriod: 902,
   invalidParameter: 903,
   barcodeNotFound: 910,
   detailNotFound: 915,

@@ -1,4 +1,6 @@
 import { retry } from 'es-toolkit';
+import { z } from 'zod';
+import { fetchWithLimits } from '../http.js';
 import { PLATFORM_CODES, PlatformError } from './errors.js';
 import { computeHmac, computeSignature } from './signature.js';
 
@@ -14,6 +16,9 @@ const TIMESTAMP_OFFSET_SECONDS = 60;
 const RETRY_COUNT = 2;
 const RETRY_BASE_DELAY_MS = 200;
 
+const rowsSchema = z.array(z.object({})).nullish();
+const listsSchema = z.object({ details: rowsSchema, carriers: rowsSchema });
+
 // Shared by the clients of one process.
 let lastSerial = 0;
 
@@ -21,12 +26,7 @@ async function postForm(url, parameters, timeoutMs) {
   try {
     const body = new URLSearchParams(parameters);
     // A redirect is refused because it would send the verification code to another address.
-    const response = await fetch(url, {
-      method: 'POST',
-      body,
-      redirect: 'error',
-      signal: AbortSignal.timeout(timeoutMs),
-    });
+    const response = await fetchWithLimits(url, { method: 'POST', body, redirect: 'error', timeoutMs });
     return { status: response.status, text: await response.text() };
   } catch (cause) {
     throw new PlatformError(parameters.action, null, 'no response', { cause });
@@ -46,6 +46,7 @@ function parseEnvelope(action, { status, text }) {
   if (code !== PLATFORM_CODES.success && code !== PLATFORM_CODES.morePages) {
     throw new PlatformError(action, code, `code ${code}, HTTP status ${status}`);
   }
+  if (!listsSchema.safeParse(body).success) throw new PlatformError(action, null, 'a list is not an array of objects');
   return { ...body, code };
 }
 
