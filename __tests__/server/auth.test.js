@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { DEMO_PASSWORD } from '../../dev/demo/credentials.js';
 import { startTestServer } from '../support/testServer.js';
+import { waitForBlockedQuery } from '../support/waitUntil.js';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));
@@ -86,6 +87,22 @@ describe('POST /auth/login', () => {
       status: 401,
       body: { code: 'CREDENTIALS_INVALID' },
     });
+  });
+
+  test.each([
+    ['a password change', "password_hash = 'changed'"],
+    ['a deletion request', 'email = null'],
+  ])('refuses a sign-in that is overtaken by %s', async (_name, assignment) => {
+    const { id, email } = (await server.registerMember()).user;
+
+    const { request } = await server.db.runTransaction(async (client) => {
+      await client.query(`update users set ${assignment} where id = $1`, [id]);
+      const pendingRequest = server.post('/auth/login', { email, password: DEMO_PASSWORD });
+      await waitForBlockedQuery(server.db);
+      return { request: pendingRequest };
+    });
+
+    expect((await request).body.code).toBe('CREDENTIALS_INVALID');
   });
 
   test('refuses the right password on another instance after 10 failures', async () => {

@@ -83,6 +83,17 @@ test.each([
   expect(payer.gateway.revokedTokens.size).toBe(1);
 });
 
+test('repeats a revocation that the gateway has not confirmed', async () => {
+  await removeAccount();
+  server.platform.controls.interceptRequest = (reply) => reply.send({ status: 'maintenance' });
+  await expect(server.runJob('revoke-gateway-tokens')).rejects.toThrow();
+  server.platform.controls.interceptRequest = null;
+
+  await server.runJob('revoke-gateway-tokens');
+
+  expect(payer.gateway.revokedTokens.size).toBe(1);
+});
+
 test('hides an account from another member', async () => {
   expect(await listAccounts(await server.registerMember())).toEqual([]);
 });

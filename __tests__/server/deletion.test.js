@@ -1,5 +1,6 @@
 import { createSeededMember } from '../../dev/backend/members.js';
 import { DEMO_PASSWORD } from '../../dev/demo/credentials.js';
+import { registerBillPayer } from '../support/billPayer.js';
 import { startTestServer } from '../support/testServer.js';
 
 /** Tables that hold no member's data. Every other table must cascade from `users`. */
@@ -87,6 +88,42 @@ test("the job keeps another member's rows", async () => {
   await server.runJobs();
 
   expect(await countRowsContaining(otherUser.id)).toEqual({ ...expectedRowCounts, 'public.users': 1 });
+});
+
+describe('with a payment that has not reached the gateway', () => {
+  let payer;
+  beforeEach(async () => {
+    payer = await registerBillPayer(server);
+    payer.gateway.scenario = 'unavailable';
+    await payer.payBill();
+    await payer.post('/deletion-requests');
+    await server.runJobs();
+    payer.gateway.scenario = 'paid';
+  });
+
+  test('the bill is still paid', async () => {
+    await server.runJob('sweep-pending-bill-payments');
+
+    expect(payer.gateway.charges).toHaveLength(1);
+  });
+
+  test('the member is deleted once the payment is settled', async () => {
+    await server.runJob('sweep-pending-bill-payments');
+
+    await server.runJob('delete-requested-users');
+
+    expect(await countRowsContaining(payer.user.id)).toEqual({});
+  });
+
+  test('the member is deleted after 7 days without a settlement', async () => {
+    await server.db.query("update users set deletion_requested_at = now() - interval '7 days' where id = $1", [
+      payer.user.id,
+    ]);
+
+    await server.runJob('delete-requested-users');
+
+    expect(await countRowsContaining(payer.user.id)).toEqual({});
+  });
 });
 
 describe('before the job runs', () => {

@@ -61,6 +61,17 @@ test('a job rolls back with its transaction', async () => {
   expect(await listHandledData()).toEqual([]);
 });
 
+test('a waiting job does not start before a transaction that sends it again has committed', async () => {
+  await jobs.send('record-data', { index: 1 });
+
+  const handledCountBeforeCommit = await server.db.runTransaction(async (client) => {
+    await jobs.send('record-data', { index: 1 }, { client });
+    return (await listHandledData()).length;
+  });
+
+  expect([handledCountBeforeCommit, await listHandledData()]).toEqual([0, [{ index: 1 }]]);
+});
+
 test('a worker runs a waiting job', async () => {
   await jobs.send('record-data', { index: 1 });
   const handledEvent = once(emitter, 'handled');

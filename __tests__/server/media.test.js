@@ -85,6 +85,16 @@ test('holds the quota under parallel uploads', async () => {
   expect(await countFiles()).toBe(5);
 });
 
+test('refuses the 101st file', async () => {
+  await server.db.query(
+    `insert into media_files (user_id, mime_type, content, content_hash, expires_at)
+     select $1, 'image/png', '', int4send(index), now() + interval '1 day' from generate_series(1, 100) as index`,
+    [member.user.id],
+  );
+
+  expect((await uploadFile()).body.code).toBe('MEDIA_QUOTA_EXCEEDED');
+});
+
 test('stores equal content once', async () => {
   const first = await uploadFile();
   const second = await uploadFile();

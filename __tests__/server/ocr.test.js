@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { countBy, range } from 'es-toolkit';
 import { parseInvoiceText } from '../../domain/scan/invoiceText.js';
+import { recognizeLines } from '../../server/ocr/recognizer.js';
 import { startTestServer } from '../support/testServer.js';
 
 const photo = readFileSync(new URL('../fixtures/invoice-photo-damaged.jpg', import.meta.url));
@@ -62,4 +63,8 @@ test('refuses the requests that exceed its queue', async () => {
   const responses = await Promise.all(range(8).map(() => postImage(member, photo)));
 
   expect(countBy(responses, ({ status }) => status)).toEqual({ 200: 6, 503: 2 });
+});
+
+test('stops a recognition at its timeout', async () => {
+  await expect(recognizeLines(photo, 1)).rejects.toMatchObject({ code: 'OCR_TIMEOUT' });
 });

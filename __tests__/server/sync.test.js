@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { saveInvoices } from '../../server/invoices/saveInvoices.js';
 import { startTestServer } from '../support/testServer.js';
 import { buildDraft, listNumbers } from '../support/testStore.js';
+import { waitForBlockedQuery } from '../support/waitUntil.js';
 
 const [DAY_1, DAY_2, DAY_3] = [1, 2, 3].map((day) => `2026-01-0${day}T00:00:00.000Z`);
 const CARD = {
@@ -26,11 +27,6 @@ async function getPage(since = '') {
 
 function buildNumberedDrafts(count) {
   return range(count).map((index) => ({ number: `AB${String(index).padStart(8, '0')}` }));
-}
-
-async function waitForBlockedQuery() {
-  const statement = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  while ((await server.db.query(statement)).rowCount === 0);
 }
 
 beforeAll(async () => {
@@ -158,11 +154,20 @@ describe('cursor', () => {
     expect(secondPage).toMatchObject({ invoices: [{ number: 'AB00000500' }], memberCards: [CARD], hasMore: false });
   });
 
+  test('ends a page with the invoice whose items bring it to 1 MiB', async () => {
+    const items = Array(999).fill({ name: 'x'.repeat(500) });
+    await uploadInvoices(...buildNumberedDrafts(5).map((draft) => ({ ...draft, items })));
+
+    const { invoices, remainingCount } = await getPage();
+
+    expect([invoices.length, remainingCount]).toEqual([2, 3]);
+  });
+
   test('does not skip a transaction that commits after a later upload began', async () => {
     const { upload, earlyPage } = await server.db.runTransaction(async (client) => {
       await saveInvoices(client, member.user.id, [buildDraft()]);
       const laterUpload = uploadInvoices({ number: 'CD00000000' });
-      await Promise.race([laterUpload, waitForBlockedQuery()]);
+      await Promise.race([laterUpload, waitForBlockedQuery(server.db)]);
       return { upload: laterUpload, earlyPage: await getPage() };
     });
     await upload;

@@ -23,6 +23,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   server.platform.controls.draws.reset();
+  server.platform.controls.interceptRequest = null;
   cloudFiles.reset();
   for (const table of ['draws', 'users', 'pgboss.job']) await server.db.query(`delete from ${table}`);
 });
@@ -120,6 +121,16 @@ describe('a cloud invoice', () => {
     await server.runJob('refresh-draws');
 
     expect(await downloadInvoice()).toMatchObject({ isCloudChecked: true, cloudPrizeTier: 'cloud500' });
+  });
+
+  test("receives its prize when the previous period's page is unavailable", async () => {
+    server.platform.controls.interceptRequest = (reply) =>
+      reply.request.url === '/cloudLastNumber.html' && reply.code(404).send();
+    await uploadCloudInvoice(CLOUD_NUMBER);
+
+    await server.runJob('refresh-draws');
+
+    expect((await downloadInvoice()).cloudPrizeTier).toBe('cloud500');
   });
 
   test('wins no cloud-exclusive prize with other letters', async () => {

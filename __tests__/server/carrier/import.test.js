@@ -145,6 +145,16 @@ test('an invoice that is voided later leaves the total', async () => {
   expect(summarizeInvoices(await listInvoices(member))).toMatchObject({ count: 2, total: 65 });
 });
 
+test('an invoice that is voided after its draw is marked within a week', async () => {
+  const member = await registerAndImport({ invoices: [buildPlatformInvoice({ date: OLD_DATE })] });
+  member.account.invoices[0].isVoid = true;
+  await server.db.query("update mobile_barcodes set last_fully_imported_at = now() - interval '7 days'");
+
+  await runImport(member);
+
+  expect(await listInvoices(member)).toMatchObject([{ isVoid: true }]);
+});
+
 test.each([true, false])('marks an invoice that is donated later, with masksDonatedNumbers %s', async (isMasked) => {
   api.behavior.masksDonatedNumbers = isMasked;
   const member = await registerAndImport({ invoices: buildInvoices(1) });
