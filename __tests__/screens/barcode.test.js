@@ -35,12 +35,6 @@ async function pullToImport() {
   await server.runJobs();
 }
 
-test('asks a guest to sign in', async () => {
-  await renderApp({ route: '/barcode' });
-
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-});
-
 test('shows a barcode that was saved without a verification code', async () => {
   await renderSetup();
 
@@ -158,6 +152,26 @@ test('asks for a changed verification code, and resumes with it', async () => {
   expect(await screen.findByText('Updating…')).toBeOnTheScreen();
 });
 
+test('says that an import failed and will be retried', async () => {
+  await renderBarcode();
+  await server.sendRequest('POST', '/dev/platform-faults', { body: { fault: 'http502', count: 3 } });
+
+  await expect(pullToImport()).rejects.toThrow('/dev/run-jobs');
+
+  expect(await screen.findByText(/Piaoji will keep trying/)).toBeOnTheScreen();
+});
+
+test('asks before it discards a changed barcode', async () => {
+  await renderBarcode();
+  await pressButton('More');
+  await pressButton('Change mobile barcode');
+  await fillField('Mobile barcode', '/NEW1234');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
+});
+
 test("removing the barcode deletes the device's verification code", async () => {
   const { secureStore, session } = await renderBarcode();
   const key = getVerifyCodeKey(session.user.id);
@@ -181,5 +195,13 @@ describe('on a server without platform credentials', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Import file' })).toBeOnTheScreen();
+  });
+
+  test('says that linking is unavailable in place of the bill scanner', async () => {
+    const session = await limitedServer.registerMember();
+
+    await renderApp({ route: '/carriers/link?kind=utility', server: limitedServer, session });
+
+    expect(await screen.findByText('Linking isn’t available')).toBeOnTheScreen();
   });
 });

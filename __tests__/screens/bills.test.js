@@ -15,6 +15,8 @@ beforeEach(async () => {
   await sendRequest('POST', '/bank-accounts', SAMPLE_BANK_ACCOUNT);
 });
 
+afterEach(() => jest.useRealTimers());
+
 function sendRequest(method, path, body) {
   return server.sendRequest(method, path, { token: session.token, body });
 }
@@ -28,10 +30,15 @@ async function scanBill(camera, barcodes = SHUFFLED_BARCODES) {
   await act(async () => barcodes.forEach((text) => camera.emitBarcode(text, 'code39')));
 }
 
+async function renderScannedBill({ billType = 'water', barcodes } = {}) {
+  const app = await renderApp({ route: `/bills/pay?billType=${billType}`, server, session });
+  await scanBill(app.camera, barcodes);
+  return app;
+}
+
 async function renderReview(scenario = 'paid') {
   await sendRequest('POST', '/dev/bill-gateway/scenario', { scenario });
-  const app = await renderApp({ route: '/bills/pay?billType=water', server, session });
-  await scanBill(app.camera);
+  const app = await renderScannedBill();
   await pressButton('Review payment');
   return app;
 }
@@ -96,6 +103,16 @@ test('pays once after a double tap', async () => {
   expect(await listPayments()).toHaveLength(1);
 });
 
+test('disables Pay until a double tap on "Review payment" is over', async () => {
+  await renderScannedBill();
+  const reviewButton = await screen.findByRole('button', { name: 'Review payment', disabled: false });
+  jest.useFakeTimers();
+
+  await act(async () => fireEvent.press(reviewButton));
+
+  expect(screen.getByRole('button', { name: 'Pay NT$789' })).toBeDisabled();
+});
+
 test('finds the payment when it is retried after a lost response', async () => {
   dropPaymentResponse((await renderReview()).api);
   await pressButton('Pay NT$789');
@@ -123,7 +140,7 @@ test('says that the bill is paid when it is entered again after a lost response 
 
 test('retries a failed payment with its barcodes and its chosen amount', async () => {
   await sendRequest('POST', '/dev/bill-gateway/scenario', { scenario: 'failed' });
-  await scanBill((await renderApp({ route: '/bills/pay?billType=creditCard', server, session })).camera);
+  await renderScannedBill({ billType: 'creditCard' });
   await fillField('Amount (NT$)', '500');
   await pressButton('Review payment');
   await pressButton('Pay NT$500');
@@ -149,11 +166,15 @@ test('offers to link the invoice only until it is linked', async () => {
 });
 
 test('asks the user to compare barcodes that fail their checksum with the paper', async () => {
-  const { camera } = await renderApp({ route: '/bills/pay?billType=water', server, session });
-
-  await scanBill(camera, ['080829000000790', ...SHUFFLED_BARCODES.slice(1)]);
+  await renderScannedBill({ barcodes: ['080829000000790', ...SHUFFLED_BARCODES.slice(1)] });
 
   expect(await screen.findByText(/Compare the numbers and the amount/)).toBeOnTheScreen();
+});
+
+test('says which barcodes to scan after one that is not for payment', async () => {
+  await renderScannedBill({ barcodes: ['EE0001'] });
+
+  expect(await screen.findByText(/barcodes marked 超商/)).toBeOnTheScreen();
 });
 
 test('asks before it discards a bill whose review was closed', async () => {
@@ -170,8 +191,7 @@ test('asks before it discards a bill whose review was closed', async () => {
 
 test('pays from the chosen account', async () => {
   await sendRequest('POST', '/bank-accounts', { ...SAMPLE_BANK_ACCOUNT, accountNumber: '111122223333' });
-  const { camera } = await renderApp({ route: '/bills/pay?billType=water', server, session });
-  await scanBill(camera);
+  await renderScannedBill();
 
   await pressButton(/3333/);
   await pressByRole('radio', /6789/);
@@ -184,7 +204,7 @@ test('pays from the chosen account', async () => {
 
 test('keeps a scanned bill while the first bank account is added', async () => {
   session = await server.registerMember();
-  await scanBill((await renderApp({ route: '/bills/pay?billType=water', server, session })).camera);
+  await renderScannedBill();
   await pressButton('Add a bank account');
   await fillField('Bank code', '812');
   await fillField('Account number', '1111-2222-3333');
@@ -192,7 +212,7 @@ test('keeps a scanned bill while the first bank account is added', async () => {
 
   await pressButton('Verify and add');
 
-  expect(await screen.findByText('****3333')).toBeOnTheScreen();
+  expect(await screen.findByText('···· 3333')).toBeOnTheScreen();
   expect(screen.getByText('NT$789')).toBeOnTheScreen();
 });
 

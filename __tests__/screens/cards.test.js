@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_CARDS } from '../../dev/demo/memberCards.js';
 import { selectMemberCards } from '../../store/cards/selectors.js';
 import { signOut } from '../../store/session/thunks.js';
@@ -121,6 +121,32 @@ describe('a saved card', () => {
     await screen.findByLabelText(`Barcode ${CAFE_CARD.cardNumber}`);
 
     expect(brightness.getIsAtMaximum()).toBe(true);
+  });
+
+  test('returns from the enlarged barcode with Back', async () => {
+    await renderCards(`/cards/${CAFE_CARD.id}`);
+    await pressButton('Enlarge');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Enlarge' })).toBeOnTheScreen();
+  });
+
+  test('has its number copied from the menu', async () => {
+    const { clipboard } = await renderCards('/cards');
+
+    await runCardAction('Copy the number');
+
+    expect(clipboard.copiedTexts).toEqual([CAFE_CARD.cardNumber]);
+  });
+
+  test('cannot be shared again while its image is being captured', async () => {
+    const { viewCapture } = await renderCards(`/cards/${CAFE_CARD.id}`);
+    jest.spyOn(viewCapture, 'capturePng').mockReturnValue(new Promise(() => {}));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+
+    expect(screen.getByRole('button', { name: 'Share' })).toBeDisabled();
   });
 
   test('shows the fault of a synced number that cannot be encoded', async () => {

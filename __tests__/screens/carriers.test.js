@@ -5,6 +5,7 @@ import { FAKE_VERIFY_CODE } from '../../dev/demo/verifyCode.js';
 import { NFC_TIMEOUT_MS } from '../../screens/carriers/useNfcTag.js';
 import { getVerifyCodeKey } from '../../services/secureKeys.js';
 import { EASY_CARD, PHONE_ACCOUNT, registerCarrierSession } from '../support/carrierFixtures.js';
+import { holdRequests } from '../support/holdRequests.js';
 import { fillField, pressButton } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
 import { setUpServer } from '../support/setUpServer.js';
@@ -136,6 +137,39 @@ test('explains a link that was not completed, and links it on a retry', async ()
   expect(await screen.findByRole('button', { name: 'Linked' })).toHaveTextContent(/Commute/);
 });
 
+test('shows progress in the row of a carrier whose status is being checked', async () => {
+  const { api } = await renderCarriers();
+  await submitCardForm();
+  await pressButton('Done');
+  await screen.findByText(/doesn’t list this carrier/);
+  await pressButton('Back');
+  holdRequests(api, /confirm$/);
+
+  await pressButton(/Tap to retry/);
+  await pressButton('Check status');
+
+  expect(await screen.findByText('Checking…')).toBeOnTheScreen();
+});
+
+test('asks before it discards a form whose verification code was not entered', async () => {
+  await renderCarriers({ deviceVerifyCode: null });
+  await submitCardForm();
+  await pressButton('Close');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard what you entered?')).toBeOnTheScreen();
+});
+
+test('disables the link methods when the connection drops', async () => {
+  const { network } = await renderCarriers();
+  await pressButton('Link carrier');
+
+  await act(() => network.setIsOnline(false));
+
+  expect(screen.getByRole('button', { name: /^Transit card/ })).toBeDisabled();
+});
+
 test('marks the paid bill that the link started from', async () => {
   const { session, webPage } = await renderCarriers();
   const account = await server.sendRequest('POST', '/bank-accounts', { ...session, body: SAMPLE_BANK_ACCOUNT });
@@ -145,7 +179,7 @@ test('marks the paid bill that the link started from', async () => {
     body,
     headers: { 'idempotency-key': 'key' },
   });
-  act(() => router.push(`/carriers/link?billId=${id}`));
+  act(() => router.navigate(`/carriers/link?billId=${id}`));
 
   await pressButton(/^Transit card/);
   await fillCardForm(CARD_NUMBER);

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMatchingDigits, buildSampleDraws } from '../../dev/demo/sampleDraws.js';
 import { getTaipeiDate } from '../../domain/dates.js';
 import { getPeriodMonthKeys } from '../../domain/periods.js';
@@ -45,6 +45,17 @@ test('previews the total of a file', async () => {
   await renderPreview(PORTAL_BYTES);
 
   expect(await screen.findByText('NT$252.64')).toBeOnTheScreen();
+});
+
+test('opens the picker once after a double tap', async () => {
+  const { files } = await renderApp({ route: '/import' });
+  const pickDocument = jest.spyOn(files, 'pickDocument').mockReturnValue(new Promise(() => {}));
+  const button = await screen.findByRole('button', { name: 'Choose a file' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  expect(pickDocument).toHaveBeenCalledTimes(1);
 });
 
 test("deletes the picker's copy of the file", async () => {

@@ -45,7 +45,6 @@ test('accepts a code that is not listed, with a caution', async () => {
 
   await fillField(SEARCH_LABEL, '４２４２');
   await pressButton('Use it anyway');
-  await pressButton('Clear search');
 
   expect(await screen.findByText(/Not in the Ministry’s list/)).toBeOnTheScreen();
 });
@@ -55,7 +54,7 @@ test('does not offer a code of 8 digits', async () => {
 
   await fillField(SEARCH_LABEL, '42424242');
 
-  expect(await screen.findByText('No organization found')).toBeOnTheScreen();
+  expect(await screen.findByText('No organisation found')).toBeOnTheScreen();
 });
 
 test('searches the cached list offline', async () => {

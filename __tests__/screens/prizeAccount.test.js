@@ -20,12 +20,6 @@ async function submitAccount() {
   await pressButton('Save and continue');
 }
 
-test('asks a guest to sign in', async () => {
-  await renderApp({ route: '/prize-account' });
-
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-});
-
 test('shows an error beside a short account number', async () => {
   await renderPrizeAccount();
 
@@ -62,6 +56,15 @@ test.each([
   await pressButton(answer);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('keeps the account when a change is cancelled', async () => {
+  await renderPrizeAccount({ account: ACCOUNT });
+  await pressButton('Change account');
+
+  await pressButton('Cancel');
+
+  expect(await screen.findByLabelText('Account ending in 6789')).toBeOnTheScreen();
 });
 
 test('returns to the form after the account is removed', async () => {

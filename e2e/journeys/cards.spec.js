@@ -42,6 +42,7 @@ test('a decoder reads the longest numbers when they are enlarged', async ({ app,
     await app.navigate(`/cards/${card.id}`);
     await app.pressButton('Enlarge');
     await expectScannable(page, card);
+    await app.pressButton('Done');
     await app.pressButton('Back');
   }
 });

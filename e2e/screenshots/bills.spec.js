@@ -1,9 +1,10 @@
 import { buildBillBarcodes } from '../../dev/demo/bills.js';
 import { addDays, getTaipeiDate } from '../../domain/dates.js';
+import { captureLoadStates } from '../support/captureLoadStates.js';
 import { test } from '../support/fixtures.js';
 
 const DUE_DATE = addDays(getTaipeiDate(Date.now()), 10);
-const BARCODES = buildBillBarcodes({ dueDate: DUE_DATE, reference: '1557352207269145', amount: 789 });
+const BARCODES = buildBillBarcodes({ dueDate: DUE_DATE, reference: '1557352207269145', amount: 9_999_999 });
 
 async function scanBarcode(page, barcodeText) {
   await page.getByTestId('camera-preview').waitFor();
@@ -14,13 +15,10 @@ test('Bill pay for a new member', async ({ app, page, server }) => {
   await app.open('/bills');
   await app.capture('bills/guest');
 
-  const historyRoute = new Promise((resolve) => page.route(`${server.url}/bills`, resolve, { times: 1 }));
-  await app.open('/bills', { session: await server.registerMember() });
-  await app.capture('bills/loading');
-  await (await historyRoute).abort();
-  await app.waitForText('This didn’t load');
-  await app.capture('bills/error');
-  await app.pressButton('Try again');
+  const session = await server.registerMember();
+  await captureLoadStates({ app, page, url: `${server.url}/bills`, scenePrefix: 'bills/' }, () =>
+    app.dispatch('startSession', session),
+  );
   await app.waitForText('No payments yet');
   await app.capture('bills/empty');
 
@@ -42,9 +40,6 @@ test('Bill pay with a history', async ({ app, page, server }) => {
   await app.open('/bills', { session });
   await app.waitForText('NT$599');
   await app.capture('bills/history');
-  await app.setIsOnline(false);
-  await app.capture('bills/offline');
-  await app.setIsOnline(true);
 
   await app.pressButton('Water');
   await scanBarcode(page, BARCODES[1]);
@@ -55,7 +50,7 @@ test('Bill pay with a history', async ({ app, page, server }) => {
   await app.pressButton('Review payment');
   await app.capture('bills/review');
   await page.route(`${server.url}/bills`, (route) => route.abort(), { times: 1 });
-  await app.pressButton('Pay NT$789');
+  await app.pressButton('Pay NT$9,999,999');
   await app.waitForText('may have gone through');
   await app.capture('bills/unconfirmed');
 
@@ -69,15 +64,24 @@ test('Bill pay with a history', async ({ app, page, server }) => {
   await controlGateway('scenario', { scenario: 'paid' });
   await app.pressButton('Try again');
   await app.pressButton('Review payment');
-  await app.pressButton('Pay NT$789');
+  await app.pressButton('Pay NT$9,999,999');
   await app.waitForText('Payment complete');
   await app.capture('bills/paid');
   await app.pressButton('Link its invoice');
   await app.capture('bills/link-invoice');
 
-  await app.navigate('/bills/accounts');
-  await app.waitForText('****6789');
+  await app.pressButton('Back');
+  await app.pressButton('Done');
+  await app.setIsOnline(false);
+  await app.capture('bills/offline');
+  await app.setIsOnline(true);
+
+  await app.pressButton('Accounts');
+  await app.waitForText('6789');
   await app.capture('bills/accounts');
+  await app.pressButton(/^Remove .*6789/);
+  await app.capture('bills/remove-account');
+  await app.pressButton('Cancel');
   await app.navigate('/bills/pay?billType=parking');
   await page.getByRole('tab', { name: 'Enter details' }).click();
   await app.capture('bills/form');

@@ -1,6 +1,15 @@
 import { SAMPLE_CARDS } from '../../dev/demo/memberCards.js';
 import { test } from '../support/fixtures.js';
 
+const LONG_CARD = {
+  id: 'long',
+  storeName: 'Evergreen Organic Farmers’ Market 長青有機農產直營市集',
+  cardNumber: '88001234567890128800123456789012',
+  symbology: 'code128',
+  color: 'black',
+  sortOrder: SAMPLE_CARDS.length,
+};
+
 test('Member cards and widgets', async ({ app, page, server }) => {
   await app.open('/cards');
   await app.capture('cards/guest');
@@ -28,14 +37,17 @@ test('Member cards and widgets', async ({ app, page, server }) => {
   await app.capture('cards/form-filled');
 
   await server.sendRequest('PUT', '/mobile-barcode', { token: session.token, body: { code: '/PJ7K2+Q' } });
-  await app.open('/cards', { records: { memberCards: SAMPLE_CARDS } });
+  await app.open('/cards', { records: { memberCards: [...SAMPLE_CARDS, LONG_CARD] } });
   await app.capture('cards/list');
   await app.navigate('/barcode');
+  await page.getByRole('button', { name: 'Widgets' }).scrollIntoViewIfNeeded();
   await app.capture('cards/carousel');
   await app.navigate('/widgets');
   await app.capture('widgets/previews');
   await app.navigate('/cards/bakery');
   await app.capture('cards/qr');
+  await app.navigate('/cards/long');
+  await app.capture('cards/long');
   await app.navigate('/cards/unknown');
   await app.capture('cards/missing');
   await app.navigate('/cards/cafe');

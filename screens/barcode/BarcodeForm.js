@@ -1,33 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { FormField } from '../../components/FormField.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { barcodeSetupSchema } from '../../domain/carrier/mobileBarcode.js';
-import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { saveMobileBarcode } from '../../store/carrier/thunks.js';
+import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { selectIsOnline } from '../../store/network.js';
 import { useIsPlatformAvailable } from './useIsPlatformAvailable.js';
 import { VerifyCodeField } from './VerifyCodeField.js';
 
-// Each shows a Latin keyboard in place of a Chinese input method.
-const LATIN_KEYBOARD_TYPE = Platform.select({ ios: 'ascii-capable', android: 'visible-password' });
-
-export function BarcodeForm({ initialCode = '', onSaved }) {
+export function BarcodeForm({ form: { control, setFocus, submit, isSubmitting } }) {
   const { t } = useTranslation('barcode');
-  const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const isPlatformAvailable = useIsPlatformAvailable();
-  const { control, submit, isSubmitting } = useSchemaForm({
-    schema: barcodeSetupSchema,
-    defaultValues: { code: initialCode, verifyCode: '' },
-    fieldsByErrorCode: { MOBILE_BARCODE_NOT_FOUND: 'code', VERIFY_CODE_WRONG: 'verifyCode' },
-    async onSubmit(values) {
-      await dispatch(saveMobileBarcode(values));
-      onSaved?.();
-    },
-  });
 
   return (
     <>
@@ -38,9 +22,9 @@ export function BarcodeForm({ initialCode = '', onSaved }) {
         label={t('mobileBarcode')}
         hint={t('setup.codeHint')}
         placeholder="/ABC1234"
-        isMonospace
-        autoCapitalize="characters"
-        keyboardType={LATIN_KEYBOARD_TYPE}
+        returnKeyType={isPlatformAvailable ? 'next' : 'done'}
+        onSubmitEditing={isPlatformAvailable ? () => setFocus('verifyCode') : submit}
+        {...CODE_INPUT_PROPS}
       />
       {isPlatformAvailable && (
         <VerifyCodeField control={control} label={t('verifyCode.optionalLabel')} onSubmitEditing={submit} />

@@ -17,18 +17,23 @@ export function BarcodeLinks() {
       <ListRow
         icon="card-outline"
         tone="accent"
-        title={t('links.carriers')}
+        title={t('carriers:title')}
         value={linkedCount > 0 && t('links.carrierCount', { total: linkedCount })}
-        onPress={() => router.push('/carriers')}
+        onPress={() => router.navigate('/carriers')}
       />
       <ListRow
         icon="heart-outline"
         tone="red"
-        title={t('links.loveCodes')}
+        title={t('loveCodes:title')}
         value={loveCode && t('links.isSet')}
-        onPress={() => router.push('/love-codes')}
+        onPress={() => router.navigate('/love-codes')}
       />
-      <ListRow icon="apps-outline" tone="purple" title={t('links.widgets')} onPress={() => router.push('/widgets')} />
+      <ListRow
+        icon="apps-outline"
+        tone="purple"
+        title={t('widgets:title')}
+        onPress={() => router.navigate('/widgets')}
+      />
     </ListGroup>
   );
 }

@@ -1,16 +1,23 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { BottomSheet } from '../../components/BottomSheet.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { IconButton } from '../../components/IconButton.js';
 import { MenuSheet } from '../../components/MenuSheet.js';
 import { useToast } from '../../hooks/useToast.js';
 import { removeMobileBarcode, removeVerifyCode } from '../../store/carrier/thunks.js';
 import { selectIsOnline } from '../../store/network.js';
 import { BarcodeForm } from './BarcodeForm.js';
+import { useBarcodeForm } from './useBarcodeForm.js';
 
 const THUNKS_BY_DIALOG = { stopImport: removeVerifyCode, remove: removeMobileBarcode };
+
+function ChangeBarcodeForm({ initialCode, onSaved }) {
+  const form = useBarcodeForm({ initialCode, onSaved });
+  useSheetDiscardGuard(form.control);
+  return <BarcodeForm form={form} />;
+}
 
 export function BarcodeMenu({ mobileBarcode, onImport }) {
   const { t } = useTranslation('barcode');
@@ -49,9 +56,9 @@ export function BarcodeMenu({ mobileBarcode, onImport }) {
         actions={actions.map((action) => ({ ...action, isDisabled: !isOnline }))}
         onClose={closeOverlay}
       />
-      <BottomSheet isForm isVisible={overlay === 'form'} title={t('menu.change')} onClose={closeOverlay}>
-        <BarcodeForm initialCode={mobileBarcode.code} onSaved={closeOverlay} />
-      </BottomSheet>
+      <FormSheet isVisible={overlay === 'form'} title={t('menu.change')} onClose={closeOverlay}>
+        <ChangeBarcodeForm initialCode={mobileBarcode.code} onSaved={closeOverlay} />
+      </FormSheet>
       {Object.entries(THUNKS_BY_DIALOG).map(([name, createThunk]) => (
         <ConfirmDialog
           key={name}

@@ -29,11 +29,17 @@ function MemberBarcodeScreen() {
     await dispatch(requestImport()).catch(showError);
   }
 
+  function importInvoices() {
+    // Only the mobile barcode's card shows the progress.
+    setMode('mobileBarcode');
+    refreshScreen();
+  }
+
   return (
     <Screen
       isTab
       title={t('common:tabs.barcode')}
-      actions={query.data && <BarcodeMenu mobileBarcode={query.data} onImport={refreshScreen} />}
+      actions={query.data && <BarcodeMenu mobileBarcode={query.data} onImport={importInvoices} />}
       onRefresh={refreshScreen}
     >
       <SegmentedControl

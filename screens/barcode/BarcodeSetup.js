@@ -7,9 +7,11 @@ import { ListRow } from '../../components/ListRow.js';
 import { MinistryPage } from '../../components/MinistryPage.js';
 import { Text } from '../../components/Text.js';
 import { BarcodeForm } from './BarcodeForm.js';
+import { useBarcodeForm } from './useBarcodeForm.js';
 
 export function BarcodeSetup() {
   const { t } = useTranslation('barcode');
+  const form = useBarcodeForm();
   const [isApplying, setIsApplying] = useState(false);
 
   return (
@@ -19,7 +21,7 @@ export function BarcodeSetup() {
         <Text variant="paragraph" color="secondary">
           {t('setup.message')}
         </Text>
-        <BarcodeForm />
+        <BarcodeForm form={form} />
       </Card>
       <ListGroup>
         <ListRow

@@ -27,9 +27,15 @@ export function CheckoutCard({ code, title, icon, backgroundColor, color, childr
             {title}
           </Text>
         </Row>
-        <Row gap={SPACING.xs}>
+        <Row gap={SPACING.xs} style={styles.shrink}>
           <Icon name="sunny" size={15} color={color} />
-          <Text variant="footnote" color={color} aria-label={t('maxBrightnessLabel')} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="footnote"
+            color={color}
+            aria-label={t('maxBrightnessLabel')}
+            maxFontSizeMultiplier={1.2}
+            style={styles.shrink}
+          >
             {t('maxBrightness')}
           </Text>
         </Row>
@@ -71,5 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.input,
   },
-  code: { fontSize: 23, lineHeight: 30, letterSpacing: 3 },
+  code: { flexShrink: 1, fontSize: 23, lineHeight: 30, letterSpacing: 3 },
 });

@@ -14,7 +14,7 @@ export function ImportNotice({ mobileBarcode }) {
   const enterCodeAction = { label: t('notice.enterCode'), onPress: () => setIsSheetVisible(true) };
   const reason = isPlatformAvailable ? mobileBarcode.importStatus : 'unavailable';
   const bannerProps = {
-    unavailable: { action: { label: t('notice.importFile'), onPress: () => router.push('/import') } },
+    unavailable: { action: { label: t('notice.importFile'), onPress: () => router.navigate('/import') } },
     off: { icon: 'cloud-download-outline', action: enterCodeAction },
     rejected: { tone: 'red', icon: 'key-outline', action: enterCodeAction },
     failed: { tone: 'orange', icon: 'time-outline' },

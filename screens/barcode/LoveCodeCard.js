@@ -14,7 +14,7 @@ import { CheckoutCard } from './CheckoutCard.js';
 const BACKGROUND_COLOR = LIGHT_TONES.red.text;
 
 function openLoveCodes() {
-  router.push('/love-codes');
+  router.navigate('/love-codes');
 }
 
 export function LoveCodeCard() {
@@ -41,9 +41,9 @@ export function LoveCodeCard() {
       color={FIXED_COLORS.white}
     >
       <Text variant="section" color={FIXED_COLORS.white} style={styles.name}>
-        {loveCode.orgName}
+        {loveCode.orgName ?? t('donation.unlisted')}
       </Text>
-      <Touchable onPress={openLoveCodes} hitSlop={14}>
+      <Touchable aria-label={t('donation.changeLabel')} onPress={openLoveCodes} hitSlop={14}>
         <Text variant="section" color={FIXED_COLORS.white} style={styles.action}>
           {t('donation.change')}
         </Text>

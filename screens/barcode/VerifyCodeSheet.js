@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { PORTAL_URL, verifyCodeFormSchema } from '../../domain/carrier/mobileBarcode.js';
@@ -26,6 +26,7 @@ function VerifyCodeForm({ code, onVerified }) {
       await onVerified();
     },
   });
+  useSheetDiscardGuard(control);
 
   return (
     <>
@@ -46,8 +47,8 @@ function VerifyCodeForm({ code, onVerified }) {
 export function VerifyCodeSheet({ code, onVerified, ...sheetProps }) {
   const { t } = useTranslation('barcode');
   return (
-    <BottomSheet isForm title={t('verifyCode.title')} {...sheetProps}>
+    <FormSheet title={t('verifyCode.title')} {...sheetProps}>
       <VerifyCodeForm code={code} onVerified={onVerified} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Banner } from '../../components/Banner.js';
 import { ListGroup } from '../../components/ListGroup.js';
-import { ListRow } from '../../components/ListRow.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useBankName } from '../../hooks/useBankName.js';
+import { formatLastDigits } from '../../locales/formatLastDigits.js';
+import { BankAccountRow } from './BankAccountRow.js';
 
 /** Shows the paying `account`, and lets the user choose another of `query`'s accounts or add one. */
 export function AccountPicker({ query, account, onSelect }) {
@@ -26,7 +27,7 @@ export function AccountPicker({ query, account, onSelect }) {
   function openAccountForm() {
     // Without a choice the first account pays, which will be the new one.
     onSelect(null);
-    router.push('/bills/add-account');
+    router.navigate('/bills/add-account');
   }
 
   function openSheet() {
@@ -38,13 +39,7 @@ export function AccountPicker({ query, account, onSelect }) {
     <>
       <SectionHeader title={t('fields.account')} action={{ label: t('accounts.addShort'), onPress: openAccountForm }} />
       <ListGroup>
-        <ListRow
-          icon="business-outline"
-          tone="accent"
-          title={getBankName(account.bankCode)}
-          subtitle={account.accountMasked}
-          onPress={openSheet}
-        />
+        <BankAccountRow account={account} onPress={openSheet} />
       </ListGroup>
       <OptionSheet
         isVisible={isSheetVisible}
@@ -52,9 +47,9 @@ export function AccountPicker({ query, account, onSelect }) {
         options={query.data.map(({ id, bankCode, accountMasked }) => ({
           value: id,
           label: getBankName(bankCode),
-          subtitle: accountMasked,
+          subtitle: formatLastDigits(accountMasked),
         }))}
-        value={account?.id}
+        value={account.id}
         onSelect={onSelect}
         onClose={() => setIsSheetVisible(false)}
       />

@@ -6,6 +6,7 @@ import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { FormField } from '../../components/FormField.js';
 import { goBack } from '../../components/navigation.js';
 import { Screen } from '../../components/Screen.js';
+import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { debitAccountSchema } from '../../domain/bills/debitAccount.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -22,7 +23,7 @@ function BankAccountForm() {
   const { control, submit, isSubmitting } = useSchemaForm({
     schema: debitAccountSchema,
     defaultValues: { bankCode: '', accountNumber: '', nationalId: '' },
-    fieldsByErrorCode: { BANK_ACCOUNT_EXISTS: 'accountNumber' },
+    fieldsByErrorCode: { BANK_ACCOUNT_EXISTS: 'accountNumber', BANK_ACCOUNT_REJECTED: 'accountNumber' },
     async onSubmit(account) {
       await addBankAccount(account).unwrap();
       showMessage(t('accounts.added'));
@@ -52,9 +53,9 @@ function BankAccountForm() {
         name="nationalId"
         label={t('accounts.nationalId')}
         hint={t('accounts.nationalIdHint')}
-        autoCapitalize="characters"
-        keyboardType="ascii-capable"
-        isMonospace
+        returnKeyType="done"
+        onSubmitEditing={submit}
+        {...CODE_INPUT_PROPS}
       />
       <Banner icon="lock-closed-outline" message={t('accounts.privacy')} />
       <DiscardGuard control={control} />

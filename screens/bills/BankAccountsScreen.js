@@ -1,33 +1,37 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { IconButton } from '../../components/IconButton.js';
 import { ListGroup } from '../../components/ListGroup.js';
-import { ListRow } from '../../components/ListRow.js';
 import { QueryContent } from '../../components/QueryContent.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useBankName } from '../../hooks/useBankName.js';
 import { useToast } from '../../hooks/useToast.js';
+import { formatLastDigits } from '../../locales/formatLastDigits.js';
 import { useGetBankAccountsQuery, useRemoveBankAccountMutation } from '../../store/bills/api.js';
+import { selectIsOnline } from '../../store/network.js';
 import { AvailabilityBanner } from './AvailabilityBanner.js';
+import { BankAccountRow } from './BankAccountRow.js';
 import { BillsGate } from './BillsGate.js';
 import { useBillPayAvailability } from './useBillPayAvailability.js';
 
-function AccountRow({ account: { id, bankCode, accountMasked } }) {
+function RemovableAccountRow({ account }) {
   const { t } = useTranslation('bills');
   const getBankName = useBankName();
   const { showError, showMessage } = useToast();
+  const isOnline = useSelector(selectIsOnline);
   const [isConfirming, setIsConfirming] = useState(false);
   const [removeBankAccount, { isLoading }] = useRemoveBankAccountMutation();
-  const accountName = `${getBankName(bankCode)} ${accountMasked}`;
+  const accountName = `${getBankName(account.bankCode)} ${formatLastDigits(account.accountMasked)}`;
 
   async function removeAccount() {
-    const { error } = await removeBankAccount(id);
+    const { error } = await removeBankAccount(account.id);
     setIsConfirming(false);
     if (error) showError(error);
     else showMessage(t('accounts.removed'));
@@ -35,17 +39,15 @@ function AccountRow({ account: { id, bankCode, accountMasked } }) {
 
   return (
     <>
-      <ListRow
-        icon="business-outline"
-        tone="accent"
-        title={getBankName(bankCode)}
-        subtitle={accountMasked}
+      <BankAccountRow
+        account={account}
         trailing={
           <IconButton
             icon="trash-outline"
             size={20}
             color="secondary"
             label={t('accounts.removeLabel', { accountName })}
+            isDisabled={!isOnline}
             onPress={() => setIsConfirming(true)}
           />
         }
@@ -74,7 +76,7 @@ function AccountList({ accounts }) {
     <>
       <ListGroup>
         {accounts.map((account) => (
-          <AccountRow key={account.id} account={account} />
+          <RemovableAccountRow key={account.id} account={account} />
         ))}
       </ListGroup>
       <Banner icon="lock-closed-outline" message={t('accounts.privacy')} />
@@ -95,7 +97,7 @@ function BankAccounts() {
           icon="add"
           label={t('accounts.add')}
           isDisabled={!isAvailable}
-          onPress={() => router.push('/bills/add-account')}
+          onPress={() => router.navigate('/bills/add-account')}
         />
       }
     >

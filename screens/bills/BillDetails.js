@@ -4,6 +4,7 @@ import { ListGroup } from '../../components/ListGroup.js';
 import { BILL_FIELDS } from '../../domain/bills/billSchema.js';
 import { useBankName } from '../../hooks/useBankName.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { formatLastDigits } from '../../locales/formatLastDigits.js';
 import { useFieldFormatter } from './useFieldFormatter.js';
 
 /** The rows of a review or a receipt. Before it is sent, a `payment` has no `createdAt` and no `receiptNumber`. */
@@ -25,7 +26,7 @@ export function BillDetails({ payment }) {
         ))}
       {reference !== details.plateNumber && <DetailRow label={getLabel('reference')} value={reference} isMonospace />}
       {dueDate && <DetailRow label={getLabel('dueDate')} value={formatDate(dueDate)} />}
-      <DetailRow label={getLabel('account')} value={`${getBankName(bankCode)} ${accountMasked}`} />
+      <DetailRow label={getLabel('account')} value={`${getBankName(bankCode)} ${formatLastDigits(accountMasked)}`} />
       {createdAt && <DetailRow label={getLabel('createdAt')} value={formatDateTime(createdAt)} />}
       {Boolean(receiptNumber) && <DetailRow label={getLabel('receiptNumber')} value={receiptNumber} isMonospace />}
     </ListGroup>

@@ -14,7 +14,7 @@ function GridButton({ label, tile, href, isDisabled = false }) {
   return (
     <Touchable
       disabled={isDisabled}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={[styles.cell, isDisabled && styles.disabled]}
     >
       <IconTile {...tile} size={46} />

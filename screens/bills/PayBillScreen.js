@@ -69,7 +69,7 @@ function BillForm({ billType, failedPayment }) {
 
   const nextAction =
     accountsQuery.data?.length === 0
-      ? { label: t('accounts.add'), isDisabled: !isAvailable, onPress: () => router.push('/bills/add-account') }
+      ? { label: t('accounts.add'), isDisabled: !isAvailable, onPress: () => router.navigate('/bills/add-account') }
       : { label: t('form.review'), isDisabled: !isAvailable || !account, onPress: form.submit };
 
   return (

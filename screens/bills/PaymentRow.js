@@ -16,7 +16,7 @@ export function PaymentRow({ payment: { id, billType, amount, status, createdAt 
       title={t(`types.${billType}`)}
       subtitle={formatDateTime(createdAt)}
       hasChevron={false}
-      onPress={() => router.push(`/bills/${id}`)}
+      onPress={() => router.navigate(`/bills/${id}`)}
       trailing={
         <View style={styles.trailing}>
           <Text weight="600" isNumeric color={status === 'failed' ? 'secondary' : 'text'}>

@@ -35,9 +35,13 @@ function Receipt({ payment }) {
           {formatMoney(amount)}
         </Text>
       </View>
-      {status === 'submitted' && <Banner tone="orange" message={t('result.pendingHint')} />}
+      {status === 'submitted' && <Banner tone="orange" icon="time-outline" message={t('result.pendingHint')} />}
       {status === 'failed' && (
-        <Banner tone="red" message={t('result.failedHint', { reason: t(`failures.${failureCode}`) })} />
+        <Banner
+          tone="red"
+          icon="alert-circle-outline"
+          message={t('result.failedHint', { reason: t(`failures.${failureCode}`) })}
+        />
       )}
       {invoiceLinked && <Banner tone="green" icon="link" message={t('result.linked')} />}
       <BillDetails payment={payment} />
@@ -53,7 +57,7 @@ function NextStepButton({ payment: { id, billType, status, invoiceLinked } }) {
   }
   if (status === 'paid' && !invoiceLinked) {
     const href = { pathname: '/carriers/link', params: { billId: id, kind: CARRIER_KINDS[billType] } };
-    return <Button icon="link" label={t('result.link')} onPress={() => router.push(href)} />;
+    return <Button icon="link" label={t('result.link')} onPress={() => router.navigate(href)} />;
   }
   return null;
 }

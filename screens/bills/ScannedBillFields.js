@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,7 +35,8 @@ function SegmentRow({ index, text }) {
 /** Collects a bill's three barcodes, in any order, into the `barcodes` and `amount` of `form`. */
 export function ScannedBillFields({ form: { control, getValues, setValue }, billType }) {
   const { t } = useTranslation('bills');
-  const { formatMoney } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
+  const [isLastBarcodeUnknown, setIsLastBarcodeUnknown] = useState(false);
   const barcodes = useWatch({ control, name: 'barcodes' });
   const scannedBill = parseBillBarcodes(barcodes);
   const fixedAmount = scannedBill && !isAmountEditable({ billType, barcodes }) ? scannedBill.amount : null;
@@ -53,15 +54,17 @@ export function ScannedBillFields({ form: { control, getValues, setValue }, bill
 
   function addBarcode(barcode) {
     const segment = parseBillSegment(barcode.text);
+    setIsLastBarcodeUnknown(!segment);
+    if (!segment) return;
     // Several codes of one frame arrive before the next render, so `barcodes` can be stale.
-    if (segment)
-      setBarcodes(getValues('barcodes').map((text, index) => (index === segment.index ? segment.text : text)));
+    setBarcodes(getValues('barcodes').map((text, index) => (index === segment.index ? segment.text : text)));
   }
 
+  const hint = isLastBarcodeUnknown ? t('scan.unknownBarcode') : t('scan.hint');
   const restartAction = { label: t('scan.restart'), onPress: () => setBarcodes(barcodes.map(() => '')) };
   return (
     <>
-      {!scannedBill && <BarcodeScanner barcodeTypes={BARCODE_TYPES} hint={t('scan.hint')} onScan={addBarcode} />}
+      {!scannedBill && <BarcodeScanner barcodeTypes={BARCODE_TYPES} hint={hint} onScan={addBarcode} />}
       <SectionHeader title={t('scan.title')} action={barcodes.some(Boolean) && restartAction} />
       <ListGroup>
         {barcodes.map((text, index) => (
@@ -74,6 +77,7 @@ export function ScannedBillFields({ form: { control, getValues, setValue }, bill
       {scannedBill && fixedAmount === null && <AmountField control={control} />}
       {fixedAmount !== null && (
         <ListGroup>
+          {scannedBill.dueDate && <DetailRow label={t('fields.dueDate')} value={formatDate(scannedBill.dueDate)} />}
           <DetailRow label={t('scan.amount')} value={formatMoney(fixedAmount)} />
         </ListGroup>
       )}

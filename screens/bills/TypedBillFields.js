@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BankField } from '../../components/BankField.js';
 import { CalendarButton } from '../../components/CalendarButton.js';
 import { FormField } from '../../components/FormField.js';
+import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { BILL_FIELDS, FIELD_OPTIONS } from '../../domain/bills/billSchema.js';
 import { addDays, parseDate } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -12,7 +13,6 @@ import { OptionField } from './OptionField.js';
 import { useFieldFormatter } from './useFieldFormatter.js';
 
 const CALENDAR_DAY_COUNT = 366;
-const CODE_INPUT_PROPS = { isMonospace: true, autoCapitalize: 'characters', keyboardType: 'ascii-capable' };
 const INPUT_PROPS = {
   phoneNumber: { isMonospace: true, keyboardType: 'phone-pad', autoComplete: 'tel' },
   waterNumber: CODE_INPUT_PROPS,

@@ -27,7 +27,7 @@ export function CardCarousel() {
     <View onLayout={onLayout} style={styles.section}>
       <SectionHeader
         title={t('title')}
-        action={hasCards && { label: t('manage'), onPress: () => router.push('/cards') }}
+        action={hasCards && { label: t('manage'), onPress: () => router.navigate('/cards') }}
       />
       {hasCards ? (
         <FlatList
@@ -43,7 +43,7 @@ export function CardCarousel() {
           renderItem={({ item: card }) => (
             <Touchable
               aria-label={card.storeName}
-              onPress={() => router.push(`/cards/${card.id}`)}
+              onPress={() => router.navigate(`/cards/${card.id}`)}
               style={[styles.card, { width: cardWidth }]}
             >
               <CardFace card={card} />
@@ -57,7 +57,7 @@ export function CardCarousel() {
             tone="green"
             title={t('add')}
             subtitle={t('addHint')}
-            onPress={() => router.push('/cards/edit')}
+            onPress={() => router.navigate('/cards/edit')}
           />
         </ListGroup>
       )}

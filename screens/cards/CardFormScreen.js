@@ -15,6 +15,7 @@ import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { DEFAULT_CARD_COLOR } from '../../constants/cardColors.js';
+import { LATIN_KEYBOARD_TYPE } from '../../constants/keyboard.js';
 import { cardFormSchema, getScannedCardFields, SYMBOLOGIES } from '../../domain/memberCards.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToast } from '../../hooks/useToast.js';
@@ -83,7 +84,7 @@ function CardForm({ card = NEW_CARD }) {
         hint={t('form.numberHint')}
         isMonospace
         autoCapitalize="none"
-        keyboardType={symbologyField.value === 'ean13' ? 'number-pad' : 'ascii-capable'}
+        keyboardType={symbologyField.value === 'ean13' ? 'number-pad' : LATIN_KEYBOARD_TYPE}
         trailing={<IconButton icon="scan-outline" color="accentText" label={t('form.scan')} onPress={openScanner} />}
       />
       <SectionHeader title={t('form.symbology')} />

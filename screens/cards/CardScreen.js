@@ -17,26 +17,19 @@ import { useMaxBrightness } from '../../hooks/useMaxBrightness.js';
 import { selectMemberCard } from '../../store/cards/selectors.js';
 import { CardFace } from './CardFace.js';
 import { CardsGate } from './CardsGate.js';
-import { RotatedBarcode } from './RotatedBarcode.js';
+import { EnlargedBarcode } from './EnlargedBarcode.js';
 import { useCardActions } from './useCardActions.js';
 
 function FullScreenCard({ card }) {
   const { t } = useTranslation('cards');
   const imageRef = useRef(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [isRotated, setIsRotated] = useState(false);
-  const { editCard, shareCard, showInWidget, deleteCard } = useCardActions(card, imageRef);
-  const canRotate = card.symbology !== 'qr' && !findCardNumberError(card);
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const { isSharing, editCard, copyNumber, shareCard, showInWidget, deleteCard } = useCardActions(card, imageRef);
+  const canEnlarge = card.symbology !== 'qr' && !findCardNumberError(card);
   useMaxBrightness();
 
-  if (isRotated && canRotate) {
-    const doneButton = <Button variant="secondary" label={t('common:done')} onPress={() => setIsRotated(false)} />;
-    return (
-      <Screen title={card.storeName} footer={doneButton}>
-        <RotatedBarcode card={card} />
-      </Screen>
-    );
-  }
+  if (isEnlarged && canEnlarge) return <EnlargedBarcode card={card} onClose={() => setIsEnlarged(false)} />;
 
   const buttonProps = { variant: 'secondary', style: styles.button };
   return (
@@ -47,10 +40,16 @@ function FullScreenCard({ card }) {
       }
       footer={
         <Row gap={SPACING.sm}>
-          {canRotate && (
-            <Button {...buttonProps} icon="expand-outline" label={t('enlarge')} onPress={() => setIsRotated(true)} />
+          {canEnlarge && (
+            <Button {...buttonProps} icon="expand-outline" label={t('enlarge')} onPress={() => setIsEnlarged(true)} />
           )}
-          <Button {...buttonProps} icon="share-outline" label={t('common:share')} onPress={shareCard} />
+          <Button
+            {...buttonProps}
+            icon="share-outline"
+            label={t('common:share')}
+            isLoading={isSharing}
+            onPress={shareCard}
+          />
         </Row>
       }
     >
@@ -71,6 +70,7 @@ function FullScreenCard({ card }) {
         onClose={() => setIsMenuVisible(false)}
         actions={[
           { label: t('common:edit'), icon: 'create-outline', onPress: editCard },
+          { label: t('copyNumber'), icon: 'copy-outline', onPress: copyNumber },
           { label: t('showInWidget'), icon: 'apps-outline', onPress: showInWidget },
           { label: t('common:delete'), icon: 'trash-outline', isDestructive: true, onPress: deleteCard },
         ]}

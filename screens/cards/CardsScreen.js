@@ -21,7 +21,7 @@ function CardList() {
   const cards = useSelector(selectMemberCards);
   // The store changes only after the write. Until then the dropped row must stay where it was dropped.
   const [unsavedCards, setUnsavedCards] = useState(null);
-  const addAction = { label: t('add'), icon: 'add', onPress: () => router.push('/cards/edit') };
+  const addAction = { label: t('add'), icon: 'add', onPress: () => router.navigate('/cards/edit') };
 
   async function saveOrder(orderedCards) {
     setUnsavedCards(orderedCards);
@@ -53,7 +53,7 @@ function CardList() {
             title={card.storeName}
             subtitle={card.cardNumber}
             lineCount={1}
-            onPress={() => router.push(`/cards/${card.id}`)}
+            onPress={() => router.navigate(`/cards/${card.id}`)}
           />
         )}
         footer={

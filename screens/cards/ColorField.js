@@ -11,7 +11,7 @@ export function ColorField({ control, name }) {
   const { t } = useTranslation('cards');
   const { field } = useController({ control, name });
   return (
-    <View role="radiogroup" style={styles.swatches}>
+    <View role="radiogroup" aria-label={t('form.color')} style={styles.swatches}>
       {Object.entries(CARD_COLORS).map(([colorName, backgroundColor]) => {
         const isSelected = backgroundColor === getCardColor(field.value);
         return (

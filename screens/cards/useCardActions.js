@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { goBack } from '../../components/navigation.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { PNG_MIME_TYPE } from '../../domain/media.js';
+import { useCopyText } from '../../hooks/useCopyText.js';
 import { useToast } from '../../hooks/useToast.js';
 import { deleteMemberCard, saveMemberCard, setWidgetCard } from '../../store/cards/thunks.js';
 import { shareMedia } from '../../store/media/thunks.js';
@@ -14,15 +16,22 @@ export function useCardActions(card, imageRef) {
   const dispatch = useDispatch();
   const { viewCapture } = useServices();
   const { showError, showUndo } = useToast();
+  const copyText = useCopyText();
+  const [isSharing, setIsSharing] = useState(false);
 
   async function shareCard() {
-    const uri = await viewCapture.capturePng(imageRef);
-    await dispatch(shareMedia({ uri, mimeType: PNG_MIME_TYPE }));
+    setIsSharing(true);
+    try {
+      const uri = await viewCapture.capturePng(imageRef);
+      await dispatch(shareMedia({ uri, mimeType: PNG_MIME_TYPE }));
+    } finally {
+      setIsSharing(false);
+    }
   }
 
   async function showInWidget() {
     await dispatch(setWidgetCard(card.id));
-    router.push('/widgets');
+    router.navigate('/widgets');
   }
 
   async function deleteCard() {
@@ -32,7 +41,9 @@ export function useCardActions(card, imageRef) {
   }
 
   return {
-    editCard: () => router.push({ pathname: '/cards/edit', params: { id: card.id } }),
+    isSharing,
+    copyNumber: () => copyText(card.cardNumber),
+    editCard: () => router.navigate({ pathname: '/cards/edit', params: { id: card.id } }),
     shareCard: () => shareCard().catch(() => showError({ code: 'CARD_SHARE_FAILED' })),
     showInWidget: () => showInWidget().catch(showError),
     deleteCard: () => deleteCard().catch(showError),

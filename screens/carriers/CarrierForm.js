@@ -8,15 +8,14 @@ import { FormField } from '../../components/FormField.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
+import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { carrierSchema } from '../../domain/carrier/carrierSchema.js';
 import { CARD_TYPES_BY_KIND } from '../../domain/carrier/carrierTypes.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectIsOnline } from '../../store/network.js';
-import { useIsPlatformAvailable } from '../barcode/useIsPlatformAvailable.js';
 import { LinkOverlays } from './LinkOverlays.js';
 import { useLinkFlow } from './useLinkFlow.js';
 
-const CODE_INPUT_PROPS = { isMonospace: true, autoCapitalize: 'characters' };
 const ID_INPUT_PROPS = {
   transitCard: { isMonospace: true, keyboardType: 'number-pad' },
   creditCard: { isMonospace: true, keyboardType: 'number-pad', autoComplete: 'cc-number' },
@@ -55,10 +54,9 @@ function CardTypeSelector({ control, cardTypes }) {
 export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
   const { t } = useTranslation('carriers');
   const isOnline = useSelector(selectIsOnline);
-  const isPlatformAvailable = useIsPlatformAvailable();
   const flow = useLinkFlow(onLinked);
   const cardTypes = CARD_TYPES_BY_KIND[kind] ?? [];
-  const { control, submit, isSubmitting } = useSchemaForm({
+  const { control, reset, submit, isSubmitting } = useSchemaForm({
     schema: carrierSchema,
     defaultValues: {
       kind,
@@ -72,6 +70,12 @@ export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
   });
   const submitLabel = flow.failureReason ? t('common:retry') : t('form.submit');
 
+  function resumeEditing() {
+    flow.cancelLink();
+    // Clears `isSubmitSuccessful`, which has turned off the discard guard.
+    reset(undefined, { keepValues: true, keepDirty: true });
+  }
+
   return (
     <Screen
       title={t(`methods.${kind}.title`)}
@@ -79,13 +83,12 @@ export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
         <Button
           label={flow.isConfirming ? t('form.confirming') : submitLabel}
           isLoading={isSubmitting || flow.isConfirming}
-          isDisabled={!isOnline || !isPlatformAvailable}
+          isDisabled={!isOnline}
           onPress={submit}
         />
       }
     >
       <OfflineBanner message={t('offline')} />
-      {!isPlatformAvailable && <Banner tone="orange" message={t('barcode:notice.unavailable')} />}
       {flow.failureReason ? (
         <Banner tone="red" icon="alert-circle-outline" message={t(`failureDetails.${flow.failureReason}`)} />
       ) : (
@@ -117,7 +120,7 @@ export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
         onSubmitEditing={submit}
       />
       <Banner tone="neutral" icon="shield-checkmark-outline" message={t('form.explanation')} />
-      <LinkOverlays flow={flow} barcode={barcode} />
+      <LinkOverlays flow={flow} barcode={barcode} onVerified={submit} onCancel={resumeEditing} />
       <DiscardGuard control={control} />
     </Screen>
   );

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState.js';
 import { MemberGate } from '../../components/MemberGate.js';
+import { openRoute } from '../../components/navigation.js';
 import { QueryContent } from '../../components/QueryContent.js';
 import { Screen } from '../../components/Screen.js';
 import { useMobileBarcode } from '../../hooks/useMobileBarcode.js';
@@ -13,7 +13,15 @@ export function CarrierGate({ title, children }) {
   const illustration = { subject: 'card', icon: 'link' };
 
   return (
-    <MemberGate title={title} intro={{ illustration, title: t('intro.title'), message: t('intro.message') }}>
+    <MemberGate
+      title={title}
+      intro={{ illustration, title: t('intro.title'), message: t('intro.message') }}
+      benefits={[
+        { icon: 'bus-outline', tone: 'blue', title: t('intro.cards') },
+        { icon: 'water-outline', tone: 'teal', title: t('intro.bills') },
+        { icon: 'bag-handle-outline', tone: 'orange', title: t('intro.shops') },
+      ]}
+    >
       {query.data ? (
         children(query.data)
       ) : (
@@ -24,7 +32,7 @@ export function CarrierGate({ title, children }) {
                 illustration={illustration}
                 title={t('noBarcode.title')}
                 message={t('noBarcode.message')}
-                action={{ label: t('noBarcode.action'), onPress: () => router.dismissTo('/barcode') }}
+                action={{ label: t('noBarcode.action'), onPress: () => openRoute('/barcode') }}
               />
             )}
           </QueryContent>

@@ -30,13 +30,15 @@ export function CarrierList({ carriers, barcode, header, footer }) {
     reorderCarriers(ids).unwrap().catch(showError);
   }
 
+  function retryLink(carrier) {
+    return flow.startLink(carrier).catch(showError);
+  }
+
   async function deleteCarrier({ id, status }) {
+    const message = status === 'linked' ? t('deletedLinked') : t('deleted');
     const { error } = await removeCarrier(id);
     if (error) showError(error);
-    else
-      showUndo(t(status === 'linked' ? 'deletedLinked' : 'deleted'), () =>
-        restoreCarrier(id).unwrap().catch(showError),
-      );
+    else showUndo(message, () => restoreCarrier(id).unwrap().catch(showError));
   }
 
   return (
@@ -48,19 +50,24 @@ export function CarrierList({ carriers, barcode, header, footer }) {
         footer={footer}
         onReorder={saveOrder}
         renderRow={(carrier, { rowProps }) => (
-          <CarrierRow carrier={carrier} onPress={() => setSelectedId(carrier.id)} {...rowProps} />
+          <CarrierRow
+            carrier={carrier}
+            isBusy={carrier.id === flow.busyCarrierId}
+            onPress={() => setSelectedId(carrier.id)}
+            {...rowProps}
+          />
         )}
       />
       {selectedCarrier && (
         <CarrierSheet
           carrier={selectedCarrier}
-          onRetry={(carrier) => flow.startLink(carrier).catch(showError)}
+          onRetry={retryLink}
           onConfirm={({ id }) => flow.confirmLink(id)}
           onDelete={deleteCarrier}
           onClose={() => setSelectedId(null)}
         />
       )}
-      <LinkOverlays flow={flow} barcode={barcode} />
+      <LinkOverlays flow={flow} barcode={barcode} onVerified={retryLink} onCancel={flow.cancelLink} />
     </>
   );
 }

@@ -7,7 +7,8 @@ import { formatCarrierId, KIND_STYLES } from './carrierDisplay.js';
 
 const STATUS_TONES = { linking: 'orange', linked: 'green', failed: 'red' };
 
-export function CarrierRow({ carrier, ...rowProps }) {
+/** `isBusy` is true while a request about `carrier` waits for the Ministry. */
+export function CarrierRow({ carrier, isBusy, ...rowProps }) {
   const { t } = useTranslation('carriers');
   const formatters = useFormatters();
   const { kind, label, status, failureReason } = carrier;
@@ -19,7 +20,10 @@ export function CarrierRow({ carrier, ...rowProps }) {
       title={label}
       subtitle={failureReason ? t(`failures.${failureReason}`) : description}
       lineCount={2}
-      trailing={<Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />}
+      trailing={
+        isBusy ? <Badge label={t('checking')} /> : <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />
+      }
+      isDisabled={isBusy}
       {...rowProps}
     />
   );

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner.js';
 import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
 import { FormField } from '../../components/FormField.js';
+import { FormSheet, useSheetDiscardGuard } from '../../components/FormSheet.js';
 import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
@@ -24,6 +25,7 @@ function RenameForm({ carrier, onSaved }) {
       onSaved();
     },
   });
+  useSheetDiscardGuard(control);
 
   return (
     <>
@@ -55,9 +57,9 @@ export function CarrierSheet({ carrier, onRetry, onConfirm, onDelete, onClose })
 
   if (isRenaming) {
     return (
-      <BottomSheet isVisible isForm title={t('menu.rename')} onClose={onClose}>
+      <FormSheet isVisible title={t('menu.rename')} onClose={onClose}>
         <RenameForm carrier={carrier} onSaved={onClose} />
-      </BottomSheet>
+      </FormSheet>
     );
   }
   return (

@@ -38,7 +38,7 @@ function ListHeader({ query, mobileBarcode }) {
             <EmptyState
               illustration={{ subject: 'card', icon: 'link' }}
               title={t('emptyTitle')}
-              message={t('intro.message')}
+              message={t('emptyMessage')}
             />
           )
         }
@@ -65,7 +65,7 @@ function LinkButton({ isDisabled }) {
 
   function openForm(method) {
     setIsSheetVisible(false);
-    router.push({ pathname: '/carriers/link', params: { kind: method } });
+    router.navigate({ pathname: '/carriers/link', params: { kind: method } });
   }
 
   return (

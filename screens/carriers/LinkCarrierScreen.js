@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { goBack } from '../../components/navigation.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../hooks/useToast.js';
 import { markBillInvoiceLinked } from '../../store/bills/thunks.js';
+import { useIsPlatformAvailable } from '../barcode/useIsPlatformAvailable.js';
 import { BillReader } from './BillReader.js';
 import { CarrierForm } from './CarrierForm.js';
 import { CarrierGate } from './CarrierGate.js';
@@ -44,10 +46,26 @@ function LinkSteps({ method, barcode, billId }) {
   return <CarrierForm kind={kind} initialValues={initialValues ?? {}} barcode={barcode} onLinked={finishLink} />;
 }
 
+function LinkUnavailable() {
+  const { t } = useTranslation('carriers');
+  return (
+    <Screen title={t('link')}>
+      <EmptyState
+        illustration={{ subject: 'card', icon: 'unlink', tone: 'orange' }}
+        title={t('unavailable.title')}
+        message={t('unavailable.message')}
+        action={{ label: t('barcode:notice.importFile'), onPress: () => router.replace('/import') }}
+      />
+    </Screen>
+  );
+}
+
 /** The parameter `kind` is one of `LINK_METHODS`. `billId` is a paid bill to mark once the link is confirmed. */
 export function LinkCarrierScreen() {
   const { t } = useTranslation('carriers');
   const { kind: method, billId } = useLocalSearchParams();
+  const isPlatformAvailable = useIsPlatformAvailable();
+  if (!isPlatformAvailable) return <LinkUnavailable />;
 
   return (
     <CarrierGate title={t('link')}>
@@ -56,7 +74,6 @@ export function LinkCarrierScreen() {
           <LinkSteps key={method} method={method} barcode={code} billId={billId} />
         ) : (
           <Screen title={t('link')}>
-            <OfflineBanner message={t('offline')} />
             <LinkMethodList onSelect={(kind) => router.setParams({ kind })} />
           </Screen>
         )

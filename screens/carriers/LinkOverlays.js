@@ -3,25 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { MinistryPage } from '../../components/MinistryPage.js';
 import { redactCarrierId } from '../../domain/carrier/carrierTypes.js';
 import { MOBILE_BARCODE_CARD_TYPE } from '../../domain/carrier/mobileBarcode.js';
-import { useToast } from '../../hooks/useToast.js';
 import { VerifyCodeSheet } from '../barcode/VerifyCodeSheet.js';
 
-/** Renders the current step of a `useLinkFlow` result. */
-export function LinkOverlays({ flow, barcode }) {
+/**
+ * Renders the current step of a `useLinkFlow` result.
+ *
+ * @param onVerified Receives the carrier once the missing verification code is stored, to start its link again.
+ * @param onCancel Called when the user declines to enter that code.
+ */
+export function LinkOverlays({ flow, barcode, onVerified, onCancel }) {
   const { t } = useTranslation('carriers');
-  const { showError } = useToast();
   if (!flow.attempt) return null;
 
   const { carrier, link } = flow.attempt;
   if (!link) {
-    return (
-      <VerifyCodeSheet
-        isVisible
-        code={barcode}
-        onVerified={() => flow.startLink(carrier).catch(showError)}
-        onClose={flow.cancelLink}
-      />
-    );
+    return <VerifyCodeSheet isVisible code={barcode} onVerified={() => onVerified(carrier)} onClose={onCancel} />;
   }
 
   const { kind, cardType, externalId, label } = carrier;

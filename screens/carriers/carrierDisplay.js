@@ -1,5 +1,6 @@
-import { ROC_YEAR_OFFSET } from '../../domain/dates.js';
 import { UTILITY_NUMBER_PATTERN } from '../../domain/carrier/utilityBarcodes.js';
+import { ROC_YEAR_OFFSET } from '../../domain/dates.js';
+import { formatLastDigits } from '../../locales/formatLastDigits.js';
 
 /** The `icon` and `tone` of each kind's row. */
 export const KIND_STYLES = {
@@ -17,6 +18,6 @@ export function formatCarrierId({ kind, externalId }, { formatMonth }) {
   if (kind === 'utility' && UTILITY_NUMBER_PATTERN.test(externalId)) {
     return `· ${formatMonth(`${Number(externalId.slice(0, 3)) + ROC_YEAR_OFFSET}-${externalId.slice(3, 5)}`)}`;
   }
-  if (/^\d{4,}$/.test(externalId)) return `····\u00a0${externalId.slice(-4)}`;
+  if (/^\d{4,}$/.test(externalId)) return formatLastDigits(externalId);
   return kind === 'creditCard' ? null : `· ${externalId}`;
 }

@@ -8,6 +8,7 @@ import { startCarrierLink } from '../../store/carrier/thunks.js';
 /**
  * The steps of linking: the verification code if this device lacks it, the Ministry's page, then the confirmation.
  * `LinkOverlays` renders them. `attempt` is null, or has the `carrier` as typed and, once started, its `link`.
+ * `busyCarrierId` is the stored carrier whose request is in progress.
  */
 export function useLinkFlow(onLinked) {
   const { t } = useTranslation('carriers');
@@ -15,14 +16,18 @@ export function useLinkFlow(onLinked) {
   const { showMessage, showError } = useToast();
   const [requestConfirmation, confirmation] = useConfirmCarrierMutation();
   const [attempt, setAttempt] = useState(null);
+  const [startingCarrierId, setStartingCarrierId] = useState(null);
 
   async function startLink(carrier) {
+    setStartingCarrierId(carrier.id);
     try {
       setAttempt({ carrier, link: await dispatch(startCarrierLink(carrier)) });
     } catch (error) {
       const needsVerifyCode = error.code === 'VERIFY_CODE_REQUIRED';
       setAttempt(needsVerifyCode ? { carrier, link: null } : null);
       if (!needsVerifyCode) throw error;
+    } finally {
+      setStartingCarrierId(null);
     }
   }
 
@@ -41,6 +46,7 @@ export function useLinkFlow(onLinked) {
 
   return {
     attempt,
+    busyCarrierId: confirmation.isLoading ? confirmation.originalArgs : startingCarrierId,
     isConfirming: confirmation.isLoading,
     failureReason: confirmation.data?.failureReason,
     startLink,

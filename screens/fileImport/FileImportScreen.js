@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
+import { openRoute } from '../../components/navigation.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
@@ -40,7 +40,7 @@ function ImportActions({ step, file, processedCount, chooseFile, startImport }) 
   }
   return (
     <>
-      {step === 'result' && <Button label={t('openPassbook')} onPress={() => router.dismissTo('/')} />}
+      {step === 'result' && <Button label={t('openPassbook')} onPress={() => openRoute('/')} />}
       {step === 'preview' && count > 0 && <Button label={t('import', { count, total })} onPress={startImport} />}
       <Button variant={count > 0 ? 'text' : 'primary'} label={t('chooseAnotherFile')} onPress={chooseFile} />
     </>

@@ -6,9 +6,8 @@ import { ListRow } from '../../components/ListRow.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
 import { useServices } from '../../contexts/ServicesContext.js';
+import { PORTAL_URL } from '../../domain/carrier/mobileBarcode.js';
 import { useToast } from '../../hooks/useToast.js';
-
-const PORTAL_URL = 'https://www.einvoice.nat.gov.tw/';
 
 export function ImportInstructions() {
   const { t } = useTranslation('fileImport');

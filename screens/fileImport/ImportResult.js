@@ -20,7 +20,7 @@ function WinBanner({ drafts }) {
   const count = invoices.filter((invoice) => fileInvoiceIds.has(invoice.id) && isEligibleWin(invoice)).length;
   if (count === 0) return null;
 
-  const action = { label: t('result.viewWins'), onPress: () => router.push('/wins') };
+  const action = { label: t('result.viewWins'), onPress: () => router.navigate('/wins') };
   return <Banner tone="gold" icon="trophy-outline" message={t('result.wins', { count })} action={action} />;
 }
 

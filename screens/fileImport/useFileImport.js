@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { importInvoiceFile, readInvoiceFile } from '../../store/fileImport/thunks.js';
@@ -8,8 +8,12 @@ export function useFileImport() {
   const dispatch = useDispatch();
   const { files } = useServices();
   const [state, setState] = useState({ step: 'instructions' });
+  // The system's picker rejects a second request while it opens, as after a double tap.
+  const isChoosingRef = useRef(false);
 
   async function chooseFile() {
+    if (isChoosingRef.current) return;
+    isChoosingRef.current = true;
     try {
       const document = await files.pickDocument();
       if (!document) return;
@@ -18,6 +22,8 @@ export function useFileImport() {
       setState({ step: 'preview', file: { name: document.name, ...content } });
     } catch (error) {
       setState({ step: 'instructions', error });
+    } finally {
+      isChoosingRef.current = false;
     }
   }
 

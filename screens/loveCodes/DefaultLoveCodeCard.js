@@ -20,7 +20,7 @@ export function DefaultLoveCodeCard({ loveCode, isListed, onClear }) {
         <View style={styles.labels}>
           <Row gap={SPACING.xs}>
             <Icon name="heart" size={15} color={tones.red.text} />
-            <Text variant="section" color={tones.red.text}>
+            <Text variant="section" color={tones.red.text} style={styles.heading}>
               {t('default')}
             </Text>
           </Row>
@@ -42,4 +42,5 @@ export function DefaultLoveCodeCard({ loveCode, isListed, onClear }) {
 
 const styles = StyleSheet.create({
   labels: { flex: 1, gap: 2 },
+  heading: { flexShrink: 1 },
 });

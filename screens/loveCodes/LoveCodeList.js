@@ -1,35 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.js';
-import { Icon } from '../../components/Icon.js';
-import { ListGroupItem } from '../../components/ListGroup.js';
-import { ListRow } from '../../components/ListRow.js';
-import { PullToRefresh } from '../../components/PullToRefresh.js';
+import { QueryContent } from '../../components/QueryContent.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
-import { Text } from '../../components/Text.js';
-import { SPACING } from '../../constants/layout.js';
+import { VirtualListGroup } from '../../components/VirtualListGroup.js';
 import { createLoveCodeSearch, LOVE_CODE_PATTERN } from '../../domain/loveCodes.js';
 import { normalizeCode } from '../../domain/text.js';
+import { useCachedQuery } from '../../hooks/useCachedQuery.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { loveCodesApi } from '../../store/loveCodes/api.js';
 import { DefaultLoveCodeCard } from './DefaultLoveCodeCard.js';
+import { LoveCodeRow } from './LoveCodeRow.js';
 import { useDefaultLoveCode } from './useDefaultLoveCode.js';
 
-function LoveCodeRow({ loveCode, isDefault, onPress }) {
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isDefault}
-      leading={<Icon name={isDefault ? 'heart' : 'heart-outline'} color={isDefault ? 'danger' : 'outline'} />}
-      title={loveCode.orgName}
-      subtitle={[loveCode.shortName, loveCode.city].filter(Boolean).join(' · ')}
-      trailing={<Text isMonospace>{loveCode.code}</Text>}
-      hasChevron={false}
-      onPress={onPress}
-    />
-  );
-}
+const NO_LOVE_CODES = [];
 
 /** A new organization can be missing from the list, so a well-formed code can still be chosen. */
 function NoMatches({ searchText, onSelect }) {
@@ -46,57 +31,59 @@ function NoMatches({ searchText, onSelect }) {
   );
 }
 
-export function LoveCodeList({ loveCodes, searchText, onRefresh }) {
+export function LoveCodeList({ searchText, onClearSearch }) {
   const { t } = useTranslation('loveCodes');
   const { formatNumber } = useFormatters();
+  const query = useCachedQuery(loveCodesApi.endpoints.getLoveCodes);
+  const loveCodes = query.data ?? NO_LOVE_CODES;
   const [defaultLoveCode, setDefaultLoveCode] = useDefaultLoveCode();
   const searchLoveCodes = useMemo(() => createLoveCodeSearch(loveCodes), [loveCodes]);
   const matches = useMemo(() => searchLoveCodes(searchText), [searchLoveCodes, searchText]);
+  const isDefault = ({ code }) => code === defaultLoveCode?.code;
 
   function selectLoveCode(loveCode) {
     Keyboard.dismiss();
-    return setDefaultLoveCode(loveCode);
+    // A repeated tap would replace the value that Undo restores.
+    if (!isDefault(loveCode)) setDefaultLoveCode(loveCode);
+  }
+
+  // An unlisted code has no row, so only the card above the whole list can show it.
+  function selectUnlistedCode(loveCode) {
+    selectLoveCode(loveCode);
+    onClearSearch();
   }
 
   const header = (
-    <View style={styles.header}>
-      {searchText === '' && (
+    <>
+      {searchText === '' && query.data && (
         <DefaultLoveCodeCard
           loveCode={defaultLoveCode}
-          isListed={loveCodes.some(({ code }) => code === defaultLoveCode?.code)}
+          isListed={loveCodes.some(isDefault)}
           onClear={() => setDefaultLoveCode(null)}
         />
       )}
       {matches.length > 0 && <SectionHeader title={t('organizations')} value={formatNumber(matches.length)} />}
-    </View>
+    </>
   );
 
   return (
-    <FlashList
+    <VirtualListGroup
       // A new search starts at the top.
       key={searchText}
       data={matches}
       keyExtractor={({ code }) => code}
-      renderItem={({ item, index }) => (
-        <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-          <LoveCodeRow
-            loveCode={item}
-            isDefault={item.code === defaultLoveCode?.code}
-            onPress={() => selectLoveCode(item)}
-          />
-        </ListGroupItem>
+      renderRow={(loveCode) => (
+        <LoveCodeRow loveCode={loveCode} isDefault={isDefault(loveCode)} onPress={() => selectLoveCode(loveCode)} />
       )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<NoMatches searchText={searchText} onSelect={selectLoveCode} />}
-      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      header={header}
+      ListEmptyComponent={
+        <QueryContent query={query}>
+          {() => <NoMatches searchText={searchText} onSelect={selectUnlistedCode} />}
+        </QueryContent>
+      }
+      onRefresh={query.refetch}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  list: { paddingBottom: SPACING.lg },
-});

@@ -24,28 +24,30 @@ function PrizeAccount() {
     setIsPageVisible(true);
   }
 
-  function renderAccount(account) {
-    if (account.status === 'unset') return <AccountForm onSaved={handleSaved} />;
-    if (isEditing) {
-      return <AccountForm bankCode={account.bankCode} onSaved={handleSaved} onCancel={() => setIsEditing(false)} />;
-    }
-    return (
-      <AccountStatus account={account} onEdit={() => setIsEditing(true)} onOpenPage={() => setIsPageVisible(true)} />
-    );
-  }
-
   return (
-    <Screen title={t('title')}>
-      <QueryContent query={query} skeleton={<Skeleton cardHeight={140} rowCount={3} />}>
-        {renderAccount}
-      </QueryContent>
+    <>
+      {isEditing || query.data?.status === 'unset' ? (
+        <AccountForm account={query.data} onSaved={handleSaved} onCancel={() => setIsEditing(false)} />
+      ) : (
+        <Screen title={t('title')} onRefresh={query.refetch}>
+          <QueryContent query={query} skeleton={<Skeleton cardHeight={140} rowCount={3} />}>
+            {(account) => (
+              <AccountStatus
+                account={account}
+                onEdit={() => setIsEditing(true)}
+                onOpenPage={() => setIsPageVisible(true)}
+              />
+            )}
+          </QueryContent>
+        </Screen>
+      )}
       <MinistryPage
         name="prizeAccount"
         isVisible={isPageVisible}
         details={Object.entries(enteredValues).map(([name, value]) => ({ label: t(name), value }))}
         onClose={() => setIsPageVisible(false)}
       />
-    </Screen>
+    </>
   );
 }
 

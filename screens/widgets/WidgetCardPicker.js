@@ -24,7 +24,7 @@ export function WidgetCardPicker() {
         {widgetCard ? (
           <ListRow icon="swap-horizontal" title={t('chooseCard')} onPress={() => setIsSheetVisible(true)} />
         ) : (
-          <ListRow icon="add" title={t('cards:add')} onPress={() => router.push('/cards/edit')} />
+          <ListRow icon="add" title={t('cards:add')} onPress={() => router.navigate('/cards/edit')} />
         )}
       </ListGroup>
       <OptionSheet

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
+import { openRoute } from '../../components/navigation.js';
 import { Touchable } from '../../components/Touchable.js';
 import { RADII } from '../../constants/layout.js';
 import { useServices } from '../../contexts/ServicesContext.js';
@@ -20,7 +20,7 @@ export function WidgetPreview({ widgetName, content: { title, color, route, barc
 
   return (
     <>
-      <Touchable onPress={() => router.navigate(route)} style={{ borderRadius: RADII.card }}>
+      <Touchable onPress={() => openRoute(route)} style={{ borderRadius: RADII.card }}>
         <CardFrame title={title} backgroundColor={color}>
           {barcode ? <CardBarcode {...barcode} /> : <CardMessage message={emptyMessage} />}
         </CardFrame>

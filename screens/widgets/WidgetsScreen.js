@@ -49,8 +49,13 @@ export function WidgetsScreen() {
     title: t('intro.title'),
     message: t('intro.message'),
   };
+  const benefits = [
+    { icon: 'barcode-outline', tone: 'blue', title: t('intro.barcode') },
+    { icon: 'card-outline', tone: 'green', title: t('intro.card') },
+    { icon: 'sunny-outline', tone: 'orange', title: t('intro.brightness') },
+  ];
   return (
-    <MemberGate title={t('title')} intro={intro} isUsableOffline>
+    <MemberGate title={t('title')} intro={intro} benefits={benefits} isUsableOffline>
       <WidgetGuide />
     </MemberGate>
   );
