@@ -84,6 +84,7 @@ test.describe('without an AppID', () => {
     await app.waitForText('No carriers linked yet');
     await app.capture('carriers/no-app-id');
     await app.navigate('/carriers/link?kind=utility');
-    await app.capture('carriers/no-app-id-link');
+    await app.waitForText('Linking isn’t available');
+  await app.capture('carriers/no-app-id-link');
   });
 });

@@ -15,7 +15,7 @@ test('Love Codes', async ({ app, page, server }) => {
   await page.getByRole('searchbox', { name: 'Search by code or name' }).fill('4242');
   await app.capture('love-codes/unlisted');
   await app.pressButton('Use it anyway');
-  await app.waitForText('Your default');
+  await app.waitForText('Not in the Ministry’s list');
   await app.capture('love-codes/unlisted-default');
   await page.getByRole('radio', { name: /山徑/ }).click();
   await app.capture('love-codes/default');

@@ -41,7 +41,7 @@ export function LoveCodeCard() {
       color={FIXED_COLORS.white}
     >
       <Text variant="section" color={FIXED_COLORS.white} style={styles.name}>
-        {loveCode.orgName ?? t('donation.unlisted')}
+        {loveCode.orgName ?? t('loveCodes:unlisted.notice')}
       </Text>
       <Touchable aria-label={t('donation.changeLabel')} onPress={openLoveCodes} hitSlop={14}>
         <Text variant="section" color={FIXED_COLORS.white} style={styles.action}>

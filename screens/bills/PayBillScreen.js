@@ -67,10 +67,15 @@ function BillForm({ billType, failedPayment }) {
     form.reset(undefined, { keepValues: true, keepDirty: true });
   }
 
-  const nextAction =
-    accountsQuery.data?.length === 0
-      ? { label: t('accounts.add'), isDisabled: !isAvailable, onPress: () => router.navigate('/bills/add-account') }
-      : { label: t('form.review'), isDisabled: !isAvailable || !account, onPress: form.submit };
+  const addAccountAction = {
+    label: t('accounts.add'),
+    // A new account is missing from the list until the refetch ends.
+    isLoading: accountsQuery.isFetching,
+    isDisabled: !isAvailable,
+    onPress: () => router.navigate('/bills/add-account'),
+  };
+  const reviewAction = { label: t('form.review'), isDisabled: !isAvailable || !account, onPress: form.submit };
+  const nextAction = accountsQuery.data?.length === 0 ? addAccountAction : reviewAction;
 
   return (
     <Screen title={t(`types.${billType}`)} footer={!isScanning && <Button {...nextAction} />}>

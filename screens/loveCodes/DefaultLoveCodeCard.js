@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { IconButton } from '../../components/IconButton.js';
@@ -9,38 +8,36 @@ import { Text } from '../../components/Text.js';
 import { SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 
+/** Has one height with and without a `loveCode`, so that choosing one moves no other row under the finger. */
 export function DefaultLoveCodeCard({ loveCode, isListed, onClear }) {
   const { t } = useTranslation('loveCodes');
   const { tones } = useTheme();
-  if (!loveCode) return <Banner icon="heart-outline" message={t('noDefault')} />;
 
   return (
-    <Card tone="red">
+    <Card isCompact tone="red" style={styles.card}>
       <Row>
         <View style={styles.labels}>
           <Row gap={SPACING.xs}>
-            <Icon name="heart" size={15} color={tones.red.text} />
-            <Text variant="section" color={tones.red.text} style={styles.heading}>
+            <Icon name={loveCode ? 'heart' : 'heart-outline'} size={15} color={tones.red.text} />
+            <Text variant="section" color={tones.red.text} style={styles.labels}>
               {t('default')}
             </Text>
           </Row>
-          <Text variant="tabTitle" weight="500" isMonospace>
-            {loveCode.code}
+          <Text variant="tabTitle" weight="500" color={loveCode ? 'text' : 'secondary'} isMonospace={Boolean(loveCode)}>
+            {loveCode?.code ?? t('noDefault')}
           </Text>
-          {loveCode.orgName && <Text>{loveCode.orgName}</Text>}
-          {!isListed && (
-            <Text variant="footnote" color={tones.red.text}>
-              {t('unlisted.notice')}
-            </Text>
-          )}
         </View>
-        <IconButton icon="close" variant="outlined" label={t('clearDefault')} onPress={onClear} />
+        {loveCode && <IconButton icon="close" variant="outlined" label={t('clearDefault')} onPress={onClear} />}
       </Row>
+      <Text variant="footnote" numberOfLines={1}>
+        {!loveCode && t('noDefaultHint')}
+        {loveCode && (isListed ? loveCode.orgName : t('unlisted.notice'))}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { flex: 1, gap: 2 },
-  heading: { flexShrink: 1 },
+  card: { gap: 2 },
+  labels: { flex: 1 },
 });
