@@ -90,7 +90,7 @@ test('names a skipped row and why', async () => {
 test('points out a win in the file', async () => {
   await renderResult(buildEmailFile('AB10000002', WINNING_NUMBER));
 
-  expect(await screen.findByText('1 invoice in this file won a prize.')).toBeOnTheScreen();
+  expect(await screen.findByText('1 invoice won a prize.')).toBeOnTheScreen();
 });
 
 test('shows no keep-the-paper banner on an imported win', async () => {

@@ -59,7 +59,7 @@ export function CheckoutCard({ code, title, icon, backgroundColor, color, childr
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs, borderRadius: RADII.card },
   row: { minHeight: HEIGHTS.touchTarget, padding: SPACING.sm },
-  footer: { flexWrap: 'wrap', alignContent: 'center', columnGap: SPACING.md },
+  footer: { flexWrap: 'wrap', alignContent: 'center' },
   shrink: { flexShrink: 1 },
   panel: {
     paddingHorizontal: SPACING.xs,

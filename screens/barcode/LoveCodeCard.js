@@ -7,6 +7,7 @@ import { CardHeading } from '../../components/CardHeading.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { FIXED_COLORS, LIGHT_TONES } from '../../constants/colors.js';
+import { SPACING } from '../../constants/layout.js';
 import { useDefaultLoveCode } from '../loveCodes/useDefaultLoveCode.js';
 import { CheckoutCard } from './CheckoutCard.js';
 
@@ -53,6 +54,6 @@ export function LoveCodeCard() {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flex: 1, marginRight: SPACING.md },
   action: { textDecorationLine: 'underline' },
 });

@@ -9,12 +9,12 @@ import { BILL_TYPE_TILES, PAYMENT_STATUS_BADGES } from './billAppearance.js';
 
 export function PaymentRow({ payment: { id, billType, amount, status, createdAt } }) {
   const { t } = useTranslation('bills');
-  const { formatDateTime, formatMoney } = useFormatters();
+  const { formatMoney, formatTimestampDate } = useFormatters();
   return (
     <ListRow
       {...BILL_TYPE_TILES[billType]}
       title={t(`types.${billType}`)}
-      subtitle={formatDateTime(createdAt)}
+      subtitle={formatTimestampDate(createdAt)}
       hasChevron={false}
       onPress={() => router.navigate(`/bills/${id}`)}
       trailing={

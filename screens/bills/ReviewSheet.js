@@ -1,12 +1,11 @@
 import { noop } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner.js';
 import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
 import { Text } from '../../components/Text.js';
-import { DOUBLE_TAP_MS } from '../../constants/timing.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { summarizeBill } from '../../domain/bills/billSchema.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
@@ -33,13 +32,6 @@ export function ReviewSheet({ bill, account, onClose }) {
   const summary = summarizeBill(bill);
   const amountText = formatMoney(summary.amount);
   const isOverdue = summary.dueDate !== null && summary.dueDate < today;
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
-
-  // The Pay button appears over the button that opened the sheet, and must not receive its second tap.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setHasDelayElapsed(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   async function sendPayment() {
     const { data: payment, error } = await payBill({ idempotencyKey, bankAccountId: account.id, bill });
@@ -63,7 +55,7 @@ export function ReviewSheet({ bill, account, onClose }) {
       <Button
         label={isError ? t('common:retry') : t('review.pay', { amount: amountText })}
         isLoading={isLoading}
-        isDisabled={!isAvailable || !hasDelayElapsed}
+        isDisabled={!isAvailable}
         onPress={sendPayment}
       />
       <Text variant="caption" color="secondary" align="center">

@@ -10,6 +10,8 @@ import { useErrorTranslator } from '../../hooks/useErrorTranslator.js';
 
 const COMPACT_SIZE = { linearHeight: 58, qrHeight: 100, numberVariant: 'caption', lineCount: 1 };
 const LARGE_SIZE = { linearHeight: 140, qrHeight: 240, numberVariant: 'title', lineCount: 2 };
+// A longer number wraps on a small phone at the large size.
+const MAX_LARGE_NUMBER_LENGTH = 22;
 
 /** A frame of `backgroundColor` with a title, around a white panel that holds `children`. */
 export function CardFrame({ title, backgroundColor, isLarge, children }) {
@@ -37,7 +39,7 @@ export function CardBarcode({ symbology, text, isLarge }) {
     <View style={styles.barcode}>
       <BarcodeImage symbology={symbology} text={text} height={isQr ? qrHeight : linearHeight} />
       <Text
-        variant={isQr ? 'footnote' : numberVariant}
+        variant={isQr || text.length > MAX_LARGE_NUMBER_LENGTH ? 'caption' : numberVariant}
         weight="400"
         align="center"
         color={FIXED_COLORS.black}
@@ -81,7 +83,7 @@ export function CardFace({ card, isLarge, placeholder }) {
 const styles = StyleSheet.create({
   frame: { gap: SPACING.sm, padding: 10, borderRadius: RADII.card },
   title: { paddingHorizontal: SPACING.sm, paddingTop: 2 },
-  largeTitle: { paddingHorizontal: 10, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  largeTitle: { paddingHorizontal: 10, paddingTop: SPACING.sm, marginBottom: SPACING.xs },
   panel: {
     justifyContent: 'center',
     minHeight: COMPACT_SIZE.qrHeight,

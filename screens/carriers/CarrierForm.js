@@ -51,7 +51,7 @@ function CardTypeSelector({ control, cardTypes }) {
 }
 
 /** @param initialValues The fields that a bill scan or an NFC tap has read. */
-export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
+export function CarrierForm({ kind, initialValues, barcode, billId, onLinked }) {
   const { t } = useTranslation('carriers');
   const isOnline = useSelector(selectIsOnline);
   const flow = useLinkFlow(onLinked);
@@ -66,7 +66,7 @@ export function CarrierForm({ kind, initialValues, barcode, onLinked }) {
       ...initialValues,
     },
     fieldsByErrorCode: { CARRIER_ALREADY_LINKED: 'externalId' },
-    onSubmit: flow.startLink,
+    onSubmit: (carrier) => flow.startLink({ ...carrier, billId }),
   });
   const submitLabel = flow.failureReason ? t('common:retry') : t('form.submit');
 

@@ -1,14 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { goBack } from '../../components/navigation.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
-import { useToast } from '../../hooks/useToast.js';
-import { markBillInvoiceLinked } from '../../store/bills/thunks.js';
 import { useIsPlatformAvailable } from '../barcode/useIsPlatformAvailable.js';
 import { BillReader } from './BillReader.js';
 import { CarrierForm } from './CarrierForm.js';
@@ -21,15 +18,8 @@ const READERS_BY_METHOD = { nfc: NfcReader, utility: BillReader };
 /** Reads the carrier if `method` has a reader, then shows the form with what was read. */
 function LinkSteps({ method, barcode, billId }) {
   const { t } = useTranslation('carriers');
-  const dispatch = useDispatch();
-  const { showError } = useToast();
   const [initialValues, setInitialValues] = useState(null);
   const Reader = READERS_BY_METHOD[method];
-
-  function finishLink() {
-    if (billId) dispatch(markBillInvoiceLinked(billId)).catch(showError);
-    goBack();
-  }
 
   if (Reader && !initialValues) {
     return (
@@ -43,7 +33,9 @@ function LinkSteps({ method, barcode, billId }) {
     );
   }
   const kind = method === 'nfc' ? 'transitCard' : method;
-  return <CarrierForm kind={kind} initialValues={initialValues ?? {}} barcode={barcode} onLinked={finishLink} />;
+  return (
+    <CarrierForm kind={kind} initialValues={initialValues ?? {}} barcode={barcode} billId={billId} onLinked={goBack} />
+  );
 }
 
 function LinkUnavailable() {
@@ -60,7 +52,7 @@ function LinkUnavailable() {
   );
 }
 
-/** The parameter `kind` is one of `LINK_METHODS`. `billId` is a paid bill to mark once the link is confirmed. */
+/** The parameter `kind` is one of `LINK_METHODS`. `billId` is a paid bill that the server marks once it is linked. */
 export function LinkCarrierScreen() {
   const { t } = useTranslation('carriers');
   const { kind: method, billId } = useLocalSearchParams();

@@ -5,14 +5,14 @@ import { Text } from '../../components/Text.js';
 
 /** Leads with the short name where there is one, because most legal names share their first characters. */
 export function LoveCodeRow({ loveCode: { code, orgName, shortName, city }, isDefault, onPress }) {
-  const title = shortName || orgName;
+  const hasShortName = Boolean(shortName) && shortName !== orgName;
   return (
     <ListRow
       role="radio"
       aria-checked={isDefault}
       leading={<Icon name={isDefault ? 'heart' : 'heart-outline'} color={isDefault ? 'danger' : 'outline'} />}
-      title={title}
-      subtitle={compact([title !== orgName && orgName, city]).join(' · ')}
+      title={hasShortName ? compact([shortName, city]).join(' · ') : orgName}
+      subtitle={hasShortName ? orgName : city}
       trailing={<Text isMonospace>{code}</Text>}
       hasChevron={false}
       onPress={onPress}

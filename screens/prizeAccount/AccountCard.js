@@ -3,7 +3,6 @@ import { Card } from '../../components/Card.js';
 import { CardHeading } from '../../components/CardHeading.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
-import { getTaipeiDate } from '../../domain/dates.js';
 import { useBankName } from '../../hooks/useBankName.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { formatLastDigits } from '../../locales/formatLastDigits.js';
@@ -11,7 +10,7 @@ import { StatusBadge } from './StatusBadge.js';
 
 export function AccountCard({ account: { bankCode, accountMasked, status, updatedAt } }) {
   const { t } = useTranslation('prizeAccount');
-  const { formatDate } = useFormatters();
+  const { formatTimestampDate } = useFormatters();
   const getBankName = useBankName();
   const lastDigits = accountMasked.replaceAll('*', '');
 
@@ -30,7 +29,7 @@ export function AccountCard({ account: { bankCode, accountMasked, status, update
         <StatusBadge status={status} />
       </Row>
       <Text variant="footnote" color="secondary">
-        {t(`captions.${status}`, { date: formatDate(getTaipeiDate(Date.parse(updatedAt))) })}
+        {t(`captions.${status}`, { date: formatTimestampDate(updatedAt) })}
       </Text>
     </Card>
   );

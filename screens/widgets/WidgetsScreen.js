@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge.js';
 import { Banner } from '../../components/Banner.js';
 import { ListGroup } from '../../components/ListGroup.js';
@@ -34,7 +34,11 @@ function WidgetGuide() {
       <SectionHeader title={t('steps.title')} />
       <ListGroup>
         {t(STEPS_KEY, { returnObjects: true }).map((step, index) => (
-          <ListRow key={step} leading={<Badge tone="accent" label={String(index + 1)} />} title={step} />
+          <ListRow
+            key={step}
+            leading={<Badge tone="accent" label={String(index + 1)} style={styles.stepNumber} />}
+            title={step}
+          />
         ))}
       </ListGroup>
       <Banner icon="sunny-outline" message={t('brightnessTip')} />
@@ -60,3 +64,7 @@ export function WidgetsScreen() {
     </MemberGate>
   );
 }
+
+const styles = StyleSheet.create({
+  stepNumber: { justifyContent: 'center', minWidth: 26 },
+});

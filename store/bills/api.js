@@ -41,10 +41,6 @@ export const billsApi = api.enhanceEndpoints({ addTagTypes: ['BankAccounts', 'Bi
         queryFulfilled.then(cachePayment, noop);
       },
     }),
-    markInvoiceLinked: build.mutation({
-      query: (id) => ({ method: 'PATCH', url: getPaymentUrl(id), data: { invoiceLinked: true } }),
-      invalidatesTags: ['Bills'],
-    }),
   }),
 });
 

@@ -2,6 +2,8 @@ import { sortBy } from 'es-toolkit';
 import { api } from '../api.js';
 import { syncNow } from '../sync/thunks.js';
 
+const TAG_TYPES = ['MobileBarcode', 'Carriers', 'Bills'];
+
 function getImportProgress(mobileBarcode) {
   return `${mobileBarcode?.importStatus} ${mobileBarcode?.lastImportedAt}`;
 }
@@ -22,7 +24,7 @@ function applyOrderOptimistically(ids, { dispatch, queryFulfilled }) {
   queryFulfilled.catch(patch.undo);
 }
 
-export const carrierApi = api.enhanceEndpoints({ addTagTypes: ['MobileBarcode', 'Carriers'] }).injectEndpoints({
+export const carrierApi = api.enhanceEndpoints({ addTagTypes: TAG_TYPES }).injectEndpoints({
   endpoints: (build) => ({
     /** Resolves to the member's mobile barcode, or null when none is set. */
     getMobileBarcode: build.query({
@@ -44,7 +46,8 @@ export const carrierApi = api.enhanceEndpoints({ addTagTypes: ['MobileBarcode', 
     }),
     confirmCarrier: build.mutation({
       query: (id) => ({ method: 'POST', url: `/carriers/${id}/confirm`, data: {} }),
-      invalidatesTags: ['Carriers', 'MobileBarcode'],
+      // A link that started from a paid bill sets that bill's `invoiceLinked`.
+      invalidatesTags: ['Carriers', 'MobileBarcode', 'Bills'],
     }),
     reorderCarriers: build.mutation({
       query: (ids) => ({ method: 'PUT', url: '/carriers/order', data: { ids } }),
