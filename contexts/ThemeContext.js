@@ -1,5 +1,5 @@
 import { createContext, useContext, useMemo } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { DARK_COLORS, DARK_TONES, LIGHT_COLORS, LIGHT_TONES } from '../constants/colors.js';
 import { THEMES } from '../constants/themes.js';
@@ -20,13 +20,14 @@ function buildTheme(themeId, isDark) {
   return { isDark, colors, tones };
 }
 
+// Paper's Babel plugin cannot map MD3DarkTheme to a module, so importing it would bundle all of Paper.
 function buildPaperTheme({ isDark, colors }) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: PAPER_FONTS,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
