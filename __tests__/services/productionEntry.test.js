@@ -1,6 +1,6 @@
 // index.js runs here with the real adapters and the libraries' own JavaScript, against a real server.
 import { fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Linking, Platform } from 'react-native';
 import appConfig from '../../app.config.js';
 import { buildLeftQr } from '../../dev/demo/invoiceCodes.js';
 import { buildMatchingDigits, buildSampleDraws } from '../../dev/demo/sampleDraws.js';
@@ -11,6 +11,7 @@ import { expoModules, playSound, storedValues } from '../support/nativeModules.j
 import { setUpServer } from '../support/setUpServer.js';
 
 jest.mock('../../routeContext.js', () => require('../support/routeContext.js'));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
 
 const server = setUpServer();
 let App;
@@ -83,4 +84,13 @@ test('opens the screen of the notification that launched the app', async () => {
   render(<App />);
 
   expect(await screen.findByRole('heading', { name: /^Winning numbers$/i })).toBeOnTheScreen();
+});
+
+test('opens the link of the widget that launched the app', async () => {
+  const getLaunchUrl = Platform.OS === 'ios' ? require('expo-linking').getLinkingURL : Linking.getInitialURL;
+  getLaunchUrl.mockReturnValueOnce('piaoji:///barcode');
+
+  render(<App />);
+
+  expect(await screen.findByRole('tab', { name: 'Barcode' })).toBeSelected();
 });
