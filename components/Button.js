@@ -1,18 +1,19 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { HEIGHTS, RADII, SPACING } from '../constants/layout.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 function getButtonColors({ colors, tones }, variant) {
   return {
     primary: { background: colors.accent, foreground: colors.onAccent },
-    secondary: { background: colors.inset, foreground: colors.text },
+    secondary: { background: colors.border, foreground: colors.text },
     card: { background: colors.card, foreground: colors.text },
     danger: { background: tones.red.tint, foreground: tones.red.text },
     text: { background: 'transparent', foreground: colors.accentText },
-    disabled: { background: colors.border, foreground: colors.secondary },
+    disabled: { background: colors.inset, foreground: colors.secondary },
   }[variant];
 }
 
@@ -26,7 +27,7 @@ export function Button({ label, icon, variant = 'primary', isCompact, isLoading,
       style={[styles.button, isCompact && styles.compact, variant !== 'text' && { backgroundColor: background }, style]}
       {...props}
     >
-      {isLoading && <ActivityIndicator color={foreground} aria-hidden />}
+      {isLoading && <Spinner color={foreground} />}
       {icon && !isLoading && <Icon name={icon} size={18} color={foreground} />}
       <Text weight="600" align="center" color={foreground} style={styles.label}>
         {label}

@@ -5,14 +5,14 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A row of a `ListGroup` that shows a field of a record: a secondary label and a prominent value. */
-export function DetailRow({ label, value, isMonospace, onPress }) {
+export function DetailRow({ label, value, color, isMonospace, onPress }) {
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible onPress={onPress} style={styles.row}>
       <Text variant="paragraph" color="secondary" style={styles.label}>
         {label}
       </Text>
-      <Text align="right" isMonospace={isMonospace} selectable={!onPress} style={styles.value}>
+      <Text align="right" color={color} isMonospace={isMonospace} selectable={!onPress} style={styles.value}>
         {value}
       </Text>
       {onPress && <Chevron />}

@@ -111,7 +111,7 @@ export function InvoiceFields({ form }) {
 const styles = StyleSheet.create({
   numberFields: { flexDirection: 'row', gap: SPACING.sm },
   letters: { flex: 1 },
-  digits: { flex: 2.4 },
+  digits: { flex: 1.7 },
   periods: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   period: { flexBasis: '45%', flexGrow: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -29,10 +29,10 @@ function buildListItems(groups) {
  *
  * @param groups Arrays of invoices, by group key.
  * @param getHeading `(invoices, groupKey)` returns the props of a group's `SectionHeader`.
- * @param hasRowDates Shows the date in each row, for groups that are not days.
+ * @param rowProps Further props of each `InvoiceRow`.
  * @param emptyState Shown below `header` when there are no groups.
  */
-export function InvoiceGroupList({ ref, groups, getHeading, hasRowDates, header, emptyState, onRefresh }) {
+export function InvoiceGroupList({ ref, groups, getHeading, rowProps, header, emptyState, onRefresh }) {
   const today = useToday();
   const listItems = useMemo(() => buildListItems(groups), [groups]);
 
@@ -41,7 +41,7 @@ export function InvoiceGroupList({ ref, groups, getHeading, hasRowDates, header,
       return <SectionHeader {...getHeading(item.invoices, item.key)} style={styles.heading} />;
     return (
       <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <InvoiceRow invoice={item.invoice} today={today} hasDate={hasRowDates} />
+        <InvoiceRow invoice={item.invoice} today={today} {...rowProps} />
       </ListGroupItem>
     );
   }

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { CATEGORY_STYLES } from '../constants/categories.js';
 import { HEIGHTS, SPACING } from '../constants/layout.js';
+import { parseSearchTerms } from '../domain/invoices/searchText.js';
 import { getVisibleNumber } from '../domain/prizes.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { selectSellerResolver } from '../store/sellers/selectors.js';
@@ -17,12 +18,25 @@ import { Touchable } from './Touchable.js';
 
 const MAX_LISTED_ITEM_COUNT = 6;
 
-export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today, hasDate }) {
+/** Returns the names to list, starting with those that match `query`. */
+function listItemNames({ items }, query = '') {
+  const terms = parseSearchTerms(query);
+  const isMatch = (name) => terms.some((term) => parseSearchTerms(name).some((word) => word.includes(term)));
+  return partition(compact(items.map(({ name }) => name)), isMatch)
+    .flat()
+    .slice(0, MAX_LISTED_ITEM_COUNT);
+}
+
+/**
+ * @param hasDate Shows the date, in a list that is not grouped by day.
+ * @param query The search that found the invoice.
+ */
+export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today, hasDate, query }) {
   const { t } = useTranslation('invoice');
   const { formatDate, formatInvoiceNumber, formatMoney } = useFormatters();
   const { storeName, category } = useSelector((state) => selectSellerResolver(state)(invoice), shallowEqual);
   const number = formatInvoiceNumber(getVisibleNumber(invoice));
-  const itemNames = compact(invoice.items.slice(0, MAX_LISTED_ITEM_COUNT).map(({ name }) => name));
+  const itemNames = listItemNames(invoice, query);
   const details = compact([
     hasDate && invoice.date && formatDate(invoice.date),
     invoice.carrierName,

@@ -1,60 +1,39 @@
-import { chunk, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { HEIGHTS, RADII, SPACING } from '../constants/layout.js';
-import { useTheme } from '../contexts/ThemeContext.js';
 import { addMonths } from '../domain/dates.js';
 import { useFormatters } from '../hooks/useFormatters.js';
 import { useMonthBounds } from '../hooks/useMonthBounds.js';
 import { useMonthSummaries } from '../hooks/useMonthSummaries.js';
 import { BottomSheet } from './BottomSheet.js';
-import { Card } from './Card.js';
 import { IconButton } from './IconButton.js';
+import { OptionGrid } from './OptionGrid.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
 
 const MONTHS_PER_YEAR = 12;
-const COLUMN_COUNT = 3;
-
-function MonthOption({ monthKey, isSelected, isDisabled, onPress }) {
-  const { t } = useTranslation('passbook');
-  const { colors } = useTheme();
-  const { formatMoney, formatMonth, formatMonthName } = useFormatters();
-  const { count = 0, total = 0 } = useMonthSummaries()[monthKey] ?? {};
-
-  return (
-    <Card
-      role="radio"
-      aria-label={`${formatMonth(monthKey)}, ${t('invoiceCount', { count })}, ${formatMoney(total)}`}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={[
-        styles.option,
-        isDisabled && styles.disabled,
-        isSelected && { backgroundColor: colors.accent, borderColor: colors.accent },
-      ]}
-    >
-      <Text weight="600" color={isSelected ? 'onAccent' : 'text'}>
-        {formatMonthName(monthKey)}
-      </Text>
-      <Text variant="caption" color={isSelected ? 'onAccent' : 'secondary'} numberOfLines={1} adjustsFontSizeToFit>
-        {count > 0 ? formatMoney(total) : '–'}
-      </Text>
-    </Card>
-  );
-}
 
 function YearGrid({ selectedMonthKey, onSelect }) {
   const { t } = useTranslation();
-  const { formatYear } = useFormatters();
+  const { formatMoney, formatMonth, formatMonthName, formatYear } = useFormatters();
+  const monthSummaries = useMonthSummaries();
   const { firstMonthKey, lastMonthKey } = useMonthBounds();
   const [year, setYear] = useState(Number(selectedMonthKey.slice(0, 4)));
   const monthKeys = range(MONTHS_PER_YEAR).map((index) => addMonths(`${year}-01`, index));
 
+  function buildOption(monthKey) {
+    const { count = 0, total = 0 } = monthSummaries[monthKey] ?? {};
+    return {
+      value: monthKey,
+      label: formatMonthName(monthKey),
+      caption: count > 0 ? formatMoney(total) : '–',
+      'aria-label': `${formatMonth(monthKey)}, ${t('passbook:invoiceCount', { count })}, ${formatMoney(total)}`,
+      isDisabled: monthKey < firstMonthKey || monthKey > lastMonthKey,
+    };
+  }
+
   return (
-    <View style={styles.grid}>
+    <>
       <Row justify="space-between">
         <IconButton
           variant="outlined"
@@ -76,20 +55,8 @@ function YearGrid({ selectedMonthKey, onSelect }) {
           onPress={() => setYear(year + 1)}
         />
       </Row>
-      {chunk(monthKeys, COLUMN_COUNT).map((rowMonthKeys) => (
-        <Row key={rowMonthKeys[0]} gap={SPACING.sm}>
-          {rowMonthKeys.map((monthKey) => (
-            <MonthOption
-              key={monthKey}
-              monthKey={monthKey}
-              isSelected={monthKey === selectedMonthKey}
-              isDisabled={monthKey < firstMonthKey || monthKey > lastMonthKey}
-              onPress={() => onSelect(monthKey)}
-            />
-          ))}
-        </Row>
-      ))}
-    </View>
+      <OptionGrid options={monthKeys.map(buildOption)} value={selectedMonthKey} onSelect={onSelect} />
+    </>
   );
 }
 
@@ -106,17 +73,3 @@ export function MonthSheet({ monthKey, onSelect, onClose, ...sheetProps }) {
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { gap: SPACING.sm },
-  option: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 0,
-    minHeight: HEIGHTS.rowWithSubtitle,
-    padding: 2,
-    borderRadius: RADII.button,
-  },
-  disabled: { opacity: 0.4 },
-});

@@ -1,4 +1,4 @@
-import { Text as NativeText } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 import { FONT_FAMILY, MONOSPACE_FAMILY, TEXT_VARIANTS } from '../constants/typography.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 
@@ -20,5 +20,5 @@ export function Text({ variant = 'body', color = 'text', weight, align, isMonosp
     fontVariant: isNumeric ? ['tabular-nums'] : undefined,
     textAlign: align,
   };
-  return <NativeText maxFontSizeMultiplier={maxScale} style={[textStyle, style]} {...props} />;
+  return <PaperText maxFontSizeMultiplier={maxScale} style={[textStyle, style]} {...props} />;
 }

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { HelperText } from 'react-native-paper';
 import { HEIGHTS, RADII, SPACING } from '../constants/layout.js';
-import { FONT_FAMILY, MAX_FONT_SCALE, MONOSPACE_FAMILY } from '../constants/typography.js';
+import { FONT_FAMILY, MAX_FONT_SCALE, MONOSPACE_FAMILY, TEXT_VARIANTS } from '../constants/typography.js';
 import { useTheme } from '../contexts/ThemeContext.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -43,14 +44,14 @@ export function TextField({ label, error, hint, trailing, isMonospace, onBlur, s
         {trailing}
       </Row>
       {Boolean(error ?? hint) && (
-        <Text
+        <HelperText
+          type={error ? 'error' : 'info'}
           role={error ? 'alert' : undefined}
-          variant="caption"
-          color={error ? 'danger' : 'secondary'}
-          style={styles.inset}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.inset, styles.helperText]}
         >
           {error ?? hint}
-        </Text>
+        </HelperText>
       )}
     </View>
   );
@@ -59,6 +60,7 @@ export function TextField({ label, error, hint, trailing, isMonospace, onBlur, s
 const styles = StyleSheet.create({
   field: { gap: 6 },
   inset: { paddingHorizontal: SPACING.xs },
+  helperText: { paddingVertical: 0, lineHeight: TEXT_VARIANTS.caption.lineHeight },
   box: { borderRadius: RADII.input, borderWidth: 1.5 },
   input: {
     flex: 1,

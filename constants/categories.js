@@ -1,7 +1,7 @@
 export const CATEGORY_STYLES = {
   restaurant: { icon: 'restaurant-outline', tone: 'orange' },
   drinks: { icon: 'cafe-outline', tone: 'orange' },
-  bakery: { icon: 'pizza-outline', tone: 'orange' },
+  bakery: { icon: 'ice-cream-outline', tone: 'orange' },
   convenienceStore: { icon: 'storefront-outline', tone: 'blue' },
   supermarket: { icon: 'cart-outline', tone: 'green' },
   grocery: { icon: 'nutrition-outline', tone: 'green' },

@@ -132,7 +132,7 @@ describe('Check only', () => {
     await submitInvoice({ Date: '' });
     await pressButton('Enter another');
 
-    expect(await screen.findByText('Last 3 digits · Sep–Oct 2026')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Last 3 digits' })).toHaveTextContent(/Sep–Oct 2026/);
   });
 
   test('saves nothing', async () => {

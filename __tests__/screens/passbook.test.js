@@ -115,6 +115,14 @@ test.each(['book', 'ｕｓｂ', 'GIFT', 'cd-1122'])('finds an invoice of another
   expect(await screen.findByText('Book Shop')).toBeOnTheScreen();
 });
 
+test('lists the item that a search matched first', async () => {
+  await renderApp({ invoices: [buildInvoice({ items: [{ name: 'Bread' }, { name: 'Oat Latte' }] })] });
+
+  await fillField('Search stores or items', 'latte');
+
+  expect(await screen.findByText('Oat Latte, Bread')).toBeOnTheScreen();
+});
+
 test('says when a search has no result', async () => {
   await renderApp({ invoices: [OCTOBER_INVOICE] });
 

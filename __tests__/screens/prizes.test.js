@@ -51,7 +51,7 @@ describe('Wins', () => {
   test('opens from the Passbook banner', async () => {
     await renderApp({ invoices: [WINNING_INVOICE] });
 
-    await pressButton(/^1 win to claim: NT\$1,000/);
+    await pressButton(/^1 win · NT\$1,000/);
 
     expect(await screen.findByText('A counter pays NT$996 after NT$4 stamp tax')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('draw summary', () => {
   test('reports how many invoices were checked and what they won', async () => {
     await renderAfterDraw();
 
-    expect(await screen.findByText('2 invoices checked for Nov–Dec 2026')).toBeOnTheScreen();
+    expect(await screen.findByText('Nov–Dec 2026: 2 checked')).toBeOnTheScreen();
     expect(screen.getByText('1 invoice won NT$10,000!')).toBeOnTheScreen();
   });
 
@@ -126,7 +126,7 @@ describe('draw summary', () => {
     await restart();
     await screen.findByText('Dec 2026');
 
-    expect(screen.queryByText(/invoices checked/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/2 checked/)).not.toBeOnTheScreen();
   });
 });
 
@@ -194,7 +194,7 @@ describe('reminders', () => {
   test('cancels every reminder when Me turns them off', async () => {
     const localNotifications = await renderWithReminders('/me');
 
-    await setSwitch('Draw and claim reminders', false);
+    await setSwitch('Prize reminders', false);
 
     await waitFor(() => expect(localNotifications.scheduledNotifications).toEqual([]));
   });
@@ -203,7 +203,7 @@ describe('reminders', () => {
     const { localNotifications } = await renderApp({ route: '/me' });
     localNotifications.promptAnswer = 'denied';
 
-    await setSwitch('Draw and claim reminders', true);
+    await setSwitch('Prize reminders', true);
 
     expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SPACING } from '../../constants/layout.js';
-import { useTheme } from '../../contexts/ThemeContext.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectSyncState } from '../../store/sync/slice.js';
 import { syncNow } from '../../store/sync/thunks.js';
@@ -11,12 +10,12 @@ import { Card } from '../Card.js';
 import { IconTile } from '../IconTile.js';
 import { ProgressBar } from '../ProgressBar.js';
 import { Row } from '../Row.js';
+import { Spinner } from '../Spinner.js';
 import { Text } from '../Text.js';
 
 /** Shown until a member's first sync on this device completes, so that a short list is not taken for lost data. */
 export function RestoreProgress() {
   const { t } = useTranslation('sync');
-  const { colors } = useTheme();
   const { formatNumber } = useFormatters();
   const dispatch = useDispatch();
   const { status, lastSyncedAt, restoreProgress: progress } = useSelector(selectSyncState);
@@ -44,7 +43,7 @@ export function RestoreProgress() {
               : t('restore.starting')}
           </Text>
         </View>
-        {!progress && <ActivityIndicator color={colors.accent} aria-hidden />}
+        {!progress && <Spinner />}
       </Row>
       {progress && <ProgressBar progress={progress.receivedCount / progress.totalCount} label={t('restore.title')} />}
     </Card>

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ListGroup } from '../../components/ListGroup.js';
-import { OptionSheet } from '../../components/OptionSheet.js';
-import { CATEGORY_STYLES } from '../../constants/categories.js';
 import { useToast } from '../../hooks/useToast.js';
 import { editInvoice } from '../../store/invoices/thunks.js';
 import { selectRecord } from '../../store/records/slice.js';
 import { saveRecords } from '../../store/records/thunks.js';
 import { selectSellerResolver } from '../../store/sellers/selectors.js';
+import { CategorySheet } from './CategorySheet.js';
 import { StoreNameSheet } from './StoreNameSheet.js';
 
 /** Returns a function that saves a store name or category: for every invoice of the seller, when its ID is known. */
@@ -30,16 +29,21 @@ export function InvoiceFacts({ invoice }) {
   const { storeName, category } = useSelector(selectSellerResolver)(invoice);
   const editSeller = useSellerEditor(invoice);
   const [openSheet, setOpenSheet] = useState(null);
-  const categoryOptions = Object.entries(CATEGORY_STYLES).map(([value, tile]) => ({
-    value,
-    label: t(`common:categories.${value}`),
-    ...tile,
-  }));
+
+  function selectCategory(selectedCategory) {
+    setOpenSheet(null);
+    editSeller({ category: selectedCategory }).catch(showError);
+  }
 
   return (
     <>
       <ListGroup>
-        <DetailRow label={t('store')} value={storeName ?? t('nameStore')} onPress={() => setOpenSheet('storeName')} />
+        <DetailRow
+          label={t('store')}
+          value={storeName ?? t('nameStore')}
+          color={storeName ? 'text' : 'accentText'}
+          onPress={() => setOpenSheet('storeName')}
+        />
         <DetailRow
           label={t('category')}
           value={t(`common:categories.${category ?? 'other'}`)}
@@ -49,6 +53,7 @@ export function InvoiceFacts({ invoice }) {
           isMonospace={invoice.sellerId !== null}
           label={t('sellerId')}
           value={invoice.sellerId ?? t('notRecorded')}
+          color={invoice.sellerId ? 'text' : 'secondary'}
         />
         {invoice.buyerId && <DetailRow isMonospace label={t('buyerId')} value={invoice.buyerId} />}
         {invoice.randomCode && <DetailRow isMonospace label={t('randomCode')} value={invoice.randomCode} />}
@@ -61,12 +66,10 @@ export function InvoiceFacts({ invoice }) {
         onSave={editSeller}
         onClose={() => setOpenSheet(null)}
       />
-      <OptionSheet
+      <CategorySheet
         isVisible={openSheet === 'category'}
-        title={t('category')}
-        options={categoryOptions}
-        value={category ?? 'other'}
-        onSelect={(value) => editSeller({ category: value }).catch(showError)}
+        category={category ?? 'other'}
+        onSelect={selectCategory}
         onClose={() => setOpenSheet(null)}
       />
     </>

@@ -2,18 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.js';
-import { Card } from '../../components/Card.js';
-import { Icon } from '../../components/Icon.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { Text } from '../../components/Text.js';
-import { Touchable } from '../../components/Touchable.js';
 import { SPACING } from '../../constants/layout.js';
 import { findPossibleMatches } from '../../domain/prizes.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToday } from '../../hooks/useToday.js';
 import { OutdatedDrawsBanner } from '../prizes/OutdatedDrawsBanner.js';
-import { DigitBoxes } from './DigitBoxes.js';
+import { DigitCard } from './DigitCard.js';
 import { Keypad } from './Keypad.js';
 import { QuickCheckResult } from './QuickCheckResult.js';
 
@@ -46,15 +43,13 @@ export function QuickCheck({ draws, initialPeriodId, onEnterFullNumber }) {
     <View style={styles.container}>
       <ScrollView nestedScrollEnabled style={styles.display} contentContainerStyle={styles.displayContent}>
         <OutdatedDrawsBanner latestDraw={draws[0]} />
-        <Card isCompact style={styles.digitCard}>
-          <Touchable hitSlop={14} onPress={() => setIsPickingPeriod(true)} style={styles.periodButton}>
-            <Text variant="footnote" color="secondary" style={styles.prompt}>
-              {t('check.prompt', { period: formatPeriod(drawPeriod.id) })}
-            </Text>
-            <Icon name="caret-down" size={12} color="secondary" />
-          </Touchable>
-          <DigitBoxes digits={digits} boxCount={DIGIT_COUNT} isMatch={matches.length > 0} />
-        </Card>
+        <DigitCard
+          periodId={drawPeriod.id}
+          digits={digits}
+          boxCount={DIGIT_COUNT}
+          isMatch={matches.length > 0}
+          onPressPeriod={() => setIsPickingPeriod(true)}
+        />
         {hasOtherMatch && (
           <Banner
             tone="gold"
@@ -90,7 +85,4 @@ const styles = StyleSheet.create({
   // Its height does not depend on the result, so the keypad never moves under the user's thumb.
   display: { flexGrow: 1, height: 200 },
   displayContent: { gap: SPACING.sm },
-  digitCard: { alignItems: 'center', gap: SPACING.sm },
-  periodButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  prompt: { flexShrink: 1 },
 });

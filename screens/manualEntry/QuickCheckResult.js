@@ -10,6 +10,7 @@ import { OUTCOME_STYLES } from '../../constants/outcomes.js';
 import { PRIZE_TIERS } from '../../domain/prizes.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow.js';
 
 // The special and grand numbers pay nothing for a partial match.
 const TIERS_WITH_SUFFIX_PRIZE = ['first', 'extraSixth'];
@@ -33,11 +34,12 @@ function useResultHeading(matches) {
 export function QuickCheckResult({ matches, onEnterFullNumber }) {
   const { t } = useTranslation('manualEntry');
   const heading = useResultHeading(matches);
+  const isTallWindow = useIsTallWindow();
   useAnnouncement(heading.title);
 
   return (
     <Card isCompact style={{ gap: SPACING.sm }}>
-      <CardHeading titleVariant="title" {...heading} />
+      <CardHeading titleVariant={isTallWindow ? 'title' : 'body'} {...heading} />
       {matches.map(({ tier, winningNumber }) => (
         <Row key={winningNumber}>
           <Text color="secondary" style={{ flex: 1 }}>

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner.js';
+import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { InvoiceList } from '../../components/InvoiceList.js';
 import { Skeleton } from '../../components/Skeleton.js';
+import { Text } from '../../components/Text.js';
 import { summarizeInvoices } from '../../domain/invoices/totals.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useInvoiceSearch } from '../../hooks/useInvoiceSearch.js';
@@ -16,9 +17,14 @@ export function SearchResults({ query }) {
   const { total } = useMemo(() => summarizeInvoices(invoices), [invoices]);
   if (isError) return <ErrorState onRetry={retry} />;
 
-  const summary = isSearching
-    ? t('searching')
-    : t('searchSummary', { count: invoices.length, total: formatMoney(total) });
+  const summary = (
+    <Card isCompact accessible aria-live="polite" style={{ gap: 0 }}>
+      <Text variant="footnote" color="secondary">
+        {isSearching ? t('searching') : t('searchSummary', { count: invoices.length })}
+      </Text>
+      <Text variant="headline">{formatMoney(total)}</Text>
+    </Card>
+  );
   const noResults = (
     <EmptyState
       illustration={{ icon: 'search' }}
@@ -31,7 +37,8 @@ export function SearchResults({ query }) {
     <InvoiceList
       hasYear
       invoices={invoices}
-      header={invoices.length > 0 && <Banner icon="search-outline" message={summary} />}
+      header={invoices.length > 0 && summary}
+      rowProps={{ query }}
       emptyState={isSearching ? <Skeleton /> : noResults}
     />
   );

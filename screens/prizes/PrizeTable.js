@@ -19,7 +19,7 @@ function NumbersRow({ tier, numbers, matchLength }) {
   return (
     <ListRow
       title={t(`common:tiers.${tier}`)}
-      subtitle={`${formatMoney(PRIZE_TIERS[tier].amount)} · ${rule}`}
+      subtitle={t('numbers.prizeRule', { amount: formatMoney(PRIZE_TIERS[tier].amount), rule })}
       trailing={
         <View style={styles.numbers}>
           {numbers.map((number) => (

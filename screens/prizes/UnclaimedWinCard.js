@@ -15,9 +15,10 @@ import { usePrizeTexts } from './usePrizeTexts.js';
 
 export function UnclaimedWinCard({ invoice, claim, onClaim }) {
   const { t } = useTranslation('prizes');
-  const { formatInvoiceNumber } = useFormatters();
+  const { formatDate, formatInvoiceNumber, formatPeriod } = useFormatters();
   const { describePrize } = usePrizeTexts();
   const { storeName } = useSelector(selectSellerResolver)(invoice);
+  const date = invoice.date ? formatDate(invoice.date) : formatPeriod(invoice.periodId);
 
   return (
     <Card style={{ padding: SPACING.lg }}>
@@ -27,7 +28,7 @@ export function UnclaimedWinCard({ invoice, claim, onClaim }) {
           tone="prize"
           titleVariant="title"
           title={describePrize(invoice)}
-          subtitle={compact([formatInvoiceNumber(invoice.number), storeName]).join(' · ')}
+          subtitle={compact([`${formatInvoiceNumber(invoice.number)} · ${date}`, storeName]).join('\n')}
           trailing={<Chevron />}
         />
       </Touchable>

@@ -58,5 +58,5 @@ export function WinsList({ wins, unclaimedWins }) {
       <ReminderPrompt />
     </>
   );
-  return <InvoiceGroupList hasRowDates groups={groups} getHeading={getHeading} header={header} />;
+  return <InvoiceGroupList groups={groups} rowProps={{ hasDate: true }} getHeading={getHeading} header={header} />;
 }

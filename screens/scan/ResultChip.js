@@ -51,10 +51,10 @@ function LatestResultChip({ result }) {
           {title}
         </Text>
         <View style={styles.details}>
-          <Text variant="footnote" color={color} isMonospace>
+          <Text variant="caption" color={color} isMonospace>
             {number}
           </Text>
-          <Text variant="footnote" color={color}>
+          <Text variant="caption" color={color}>
             {note}
           </Text>
         </View>

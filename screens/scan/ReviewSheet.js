@@ -4,6 +4,7 @@ import { FormSheet } from '../../components/FormSheet.js';
 import { FIXED_COLORS } from '../../constants/colors.js';
 import { RADII } from '../../constants/layout.js';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
+import { useIsTallWindow } from '../../hooks/useIsTallWindow.js';
 import { ConfirmationForm } from './ConfirmationForm.js';
 import { SimilarInvoiceChoice } from './SimilarInvoiceChoice.js';
 import { UnreadablePhotoOptions } from './UnreadablePhotoOptions.js';
@@ -16,6 +17,7 @@ import { UnreadablePhotoOptions } from './UnreadablePhotoOptions.js';
  */
 export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview }, onConfirm, onSave }) {
   const { t } = useTranslation('scan');
+  const photoHeight = useIsTallWindow() ? 200 : 116;
   const [review, ...laterReviews] = reviews;
   const skipReview = useDoubleTapGuard(() => removeReview(review));
   const submitDraft = useDoubleTapGuard((onSubmit, finalDraft) => {
@@ -34,7 +36,12 @@ export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview
       onClose={skipReview}
     >
       {photo?.uri && (
-        <Image source={{ uri: photo.uri }} alt={t('review.photo')} resizeMode="contain" style={styles.photo} />
+        <Image
+          source={{ uri: photo.uri }}
+          alt={t('review.photo')}
+          resizeMode="contain"
+          style={[styles.photo, { height: photoHeight }]}
+        />
       )}
       {type === 'uncertain' && (
         <ConfirmationForm
@@ -63,5 +70,5 @@ export function ReviewSheet({ reviewQueue: { reviews, updateReview, removeReview
 }
 
 const styles = StyleSheet.create({
-  photo: { height: 200, borderRadius: RADII.group, backgroundColor: FIXED_COLORS.black },
+  photo: { borderRadius: RADII.group, backgroundColor: FIXED_COLORS.black },
 });

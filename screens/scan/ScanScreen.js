@@ -77,7 +77,7 @@ function Scanner() {
           <View style={styles.statusBarScrim} />
           {isIdle && <ScanFrame style={[styles.frame, mode === 'text' && styles.textFrame]} />}
           <ScanToolbar {...sharedProps} results={scanResults.results} />
-          {hint && <ScanHint name={hint} onAction={hintActions[hint]} />}
+          {isIdle && hint && <ScanHint name={hint} onAction={hintActions[hint]} />}
           <View style={styles.spacer} />
           {isIdle && scanResults.results.length === 0 && <ScanHint name={`${mode}Instruction`} />}
           {activity}
