@@ -6,7 +6,6 @@ const INVOICES = [buildInvoice(), buildInvoice({ number: 'CD12345670' })];
 
 test('Account screens as a guest', async ({ app, page }) => {
   await app.open('/me');
-  await app.capture('account/me-guest');
   await app.pressButton('Erase data on this phone');
   await app.capture('account/erase-device');
   await app.navigate('/notifications');
@@ -42,6 +41,9 @@ test('Account screens as a member', async ({ app, server }) => {
   await app.navigate('/account');
   await app.waitForText('saved before you signed in');
   await app.capture('account/account');
+  await app.pressButton('Change name');
+  await app.capture('account/rename');
+  await app.pressButton('Close');
   await app.pressButton('Change password');
   await app.capture('account/change-password');
   await app.navigate('/delete-data');

@@ -4,6 +4,7 @@ import { buildSampleDraw, buildSampleDraws } from '../../dev/demo/sampleDraws.js
 import { getTaipeiDate } from '../../domain/dates.js';
 import { getInvoiceId } from '../../domain/invoices/invoice.js';
 import { addPeriods, getPeriodMonthKeys } from '../../domain/periods.js';
+import { getFormatters } from '../../locales/formatters.js';
 import { test } from '../support/fixtures.js';
 
 const today = getTaipeiDate(Date.now());
@@ -11,6 +12,11 @@ const [latestDraw, , expiredDraw] = buildSampleDraws(today);
 
 function getDateInPeriod(drawPeriod) {
   return `${getPeriodMonthKeys(drawPeriod.id)[1]}-28`;
+}
+
+async function selectMonth(page, dateInMonth) {
+  const monthButton = page.getByRole('button', { name: getFormatters('en').formatMonth(dateInMonth), exact: true });
+  while (!(await monthButton.isVisible())) await page.getByRole('button', { name: 'Previous month' }).click();
 }
 
 const date = getDateInPeriod(latestDraw);
@@ -53,7 +59,8 @@ test('Passbook', async ({ app, page }) => {
   await app.pressButton('Not now');
   await app.pressButton(/^\w{3} \d{4}$/);
   await app.capture('passbook/month-sheet');
-  await page.getByRole('radio').nth(3).click();
+  await app.pressButton('Close');
+  await selectMonth(page, date);
   await app.capture('passbook/month');
   await page.getByRole('searchbox').fill('拿鐵');
   await app.waitForText('invoices found');
@@ -71,13 +78,10 @@ test('Passbook', async ({ app, page }) => {
 test('Invoice Detail', async ({ app, page }) => {
   await app.open('/', { invoices: Object.values(INVOICES_BY_SCENE) });
   await app.pressButton('Not now');
-  await app.pressButton(/^\w{3} \d{4}$/);
-  await page.getByRole('radio').nth(1).click();
+  await selectMonth(page, date);
   await app.capture('passbook/extremes');
   await app.navigate('/wins');
   await app.capture('wins/special-prize');
-  await page.getByText('Matched, but not claimable').scrollIntoViewIfNeeded();
-  await app.capture('wins/closed');
   for (const [sceneName, invoice] of Object.entries(INVOICES_BY_SCENE)) {
     await app.navigate(`/invoice/${getInvoiceId(invoice)}`);
     await app.capture(`invoice/${sceneName}`);
@@ -97,44 +101,47 @@ test('Invoice Detail', async ({ app, page }) => {
   await app.pressButton('Delete invoice');
   await app.waitForText('Invoice deleted');
   await app.capture('invoice/deleted');
+  await app.launch(`/invoice/${getInvoiceId(INVOICES_BY_SCENE.typed)}`);
+  await app.waitForText('This invoice isn’t here');
+  await app.capture('invoice/missing');
 });
 
-test('Manual Entry', async ({ app, page }) => {
-  async function typeDigits(digits) {
-    for (const digit of digits) await app.pressButton(digit);
-  }
-
-  await app.open('/manual-entry');
-  await app.capture('manual-entry/empty');
-  await app.fillField('8 digits', '123');
-  await app.pressButton('Save and check');
-  await app.capture('manual-entry/invalid');
-  await app.pressButton('Back');
-  await app.capture('manual-entry/discard');
-  await app.pressButton('Keep editing');
-  await app.fillField('2 letters', buildWinningNumber(3, latestDraw));
-  await app.fillField('Date', date);
-  await app.pressButton('Save and check');
-  await app.waitForText('Invoice saved');
-  await app.capture('manual-entry/result');
-  await app.pressButton('Enter another');
-  await page.getByRole('tab', { name: 'Check only' }).click();
-  await app.capture('check-only/empty');
-  await typeDigits(latestDraw.first[0].slice(-3));
-  await app.capture('check-only/win');
-  await typeDigits(latestDraw.special.slice(-3));
-  await app.capture('check-only/possible-special');
-  await typeDigits('246');
-  await app.capture('check-only/no-win');
-});
-
-test('Winning Numbers', async ({ app, page }) => {
+test('Wins and Winning Numbers', async ({ app, page }) => {
+  const nextDraw = buildSampleDraw(addPeriods(latestDraw.id, 1));
+  const nextWin = buildInvoice({ number: `AB${nextDraw.special}`, date: null, periodId: nextDraw.id });
   await app.open('/winning-numbers');
   await app.capture('winning-numbers/latest');
   await app.navigate('/wins');
   await app.capture('wins/empty');
+  const { claimed, expired, void: voided } = INVOICES_BY_SCENE;
+  await app.dispatch('importInvoices', [claimed, expired, voided, nextWin]);
+  await app.capture('wins/closed');
+  await app.pressButton('Back');
+  await app.dispatch('storeDraws', [{ ...nextDraw, extraSixth: ['456', '082'] }]);
+  await app.capture('winning-numbers/draw-summary');
+
   await page.evaluate(() => window.localStorage.clear());
   await app.setIsOnline(false);
   await app.launch('/winning-numbers');
   await app.capture('winning-numbers/missing');
+  await app.dispatch('storeDraws', buildSampleDraws(today).slice(1));
+  await app.capture('winning-numbers/outdated');
+});
+
+test('Passbook while storage is slow or failing', async ({ app, page }) => {
+  await app.open('/', { invoices: [INVOICES_BY_SCENE.win, INVOICES_BY_SCENE.pending] });
+  await app.pressButton('Not now');
+  await app.pressButton('Previous month');
+  await app.capture('passbook/empty-month');
+
+  await page.evaluate(() => {
+    const { promise, reject } = Promise.withResolvers();
+    Object.assign(window.piaoji.services.storage, { getItem: () => promise, multiGet: () => promise });
+    window.failReads = () => reject(new Error('read failed'));
+  });
+  await selectMonth(page, date);
+  await app.capture('passbook/loading');
+  await page.evaluate(() => window.failReads());
+  await app.waitForText('This didn’t load');
+  await app.capture('passbook/error');
 });

@@ -1,3 +1,7 @@
+import { buildLeftQr } from '../../dev/demo/invoiceCodes.js';
+import { buildSampleDraws } from '../../dev/demo/sampleDraws.js';
+import { getTaipeiDate } from '../../domain/dates.js';
+import { getPeriodMonthKeys } from '../../domain/periods.js';
 import { choosePhoto } from '../support/choosePhoto.js';
 import { test } from '../support/fixtures.js';
 
@@ -17,6 +21,12 @@ test('QR mode', async ({ app, page }) => {
     await app.waitForText(expectedText);
     await app.capture(`scan/${sceneName}`);
   }
+
+  const [{ id, special }] = buildSampleDraws(getTaipeiDate(Date.now()));
+  const specialCode = buildLeftQr({ number: `AB${special}`, date: `${getPeriodMonthKeys(id)[0]}-15` });
+  await page.evaluate((text) => window.piaoji.services.camera.emitBarcode(text), specialCode);
+  await app.waitForText('Special prize');
+  await app.capture('scan/special-prize');
 
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { ExpiredSessionBanner } from '../../components/sync/ExpiredSessionBanner.js';
 import { useSyncCaption } from '../../hooks/useSyncCaption.js';
 import { selectUser } from '../../store/session/slice.js';
-import { ExpiredSessionBanner } from './ExpiredSessionBanner.js';
 import { ProfileCard } from './ProfileCard.js';
 
 export function AccountCard() {

@@ -7,23 +7,21 @@ import { ListGroup } from '../../components/ListGroup.js';
 import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
+import { ExpiredSessionBanner } from '../../components/sync/ExpiredSessionBanner.js';
 import { SyncStatusGroup } from '../../components/sync/SyncStatusGroup.js';
-import { getTaipeiDate } from '../../domain/dates.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectUser } from '../../store/session/slice.js';
 import { AccountGate } from './AccountGate.js';
-import { ExpiredSessionBanner } from './ExpiredSessionBanner.js';
 import { ProfileCard } from './ProfileCard.js';
 import { RenameSheet } from './RenameSheet.js';
 import { useGuestInvoiceCount } from './useGuestInvoiceCount.js';
 
 function MemberAccount() {
   const { t } = useTranslation('account');
-  const { formatDate } = useFormatters();
+  const { formatTimestampDate } = useFormatters();
   const user = useSelector(selectUser);
   const guestInvoiceCount = useGuestInvoiceCount();
   const [isRenaming, setIsRenaming] = useState(false);
-  const joinDate = formatDate(getTaipeiDate(Date.parse(user.createdAt)));
 
   return (
     <Screen title={t('title')}>
@@ -46,7 +44,7 @@ function MemberAccount() {
           title={t('changePassword.title')}
           onPress={() => router.navigate('/change-password')}
         />
-        <ListRow icon="calendar-outline" title={t('joinDate')} value={joinDate} />
+        <ListRow icon="calendar-outline" title={t('joinDate')} value={formatTimestampDate(user.createdAt)} />
       </ListGroup>
       <ListGroup>
         <ListRow

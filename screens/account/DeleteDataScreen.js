@@ -11,12 +11,12 @@ import { ListRow } from '../../components/ListRow.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
+import { ExpiredSessionBanner } from '../../components/sync/ExpiredSessionBanner.js';
 import { GUEST_ACCOUNT_ID } from '../../store/account/slice.js';
 import { eraseAccountData } from '../../store/account/thunks.js';
 import { selectIsOnline } from '../../store/network.js';
 import { selectIsSessionExpired, selectUser } from '../../store/session/slice.js';
 import { deleteAccount } from '../../store/session/thunks.js';
-import { ExpiredSessionBanner } from './ExpiredSessionBanner.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
 /** The icon of each row, by role, section and translation key. */

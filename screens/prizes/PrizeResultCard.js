@@ -6,7 +6,6 @@ import { CardHeading } from '../../components/CardHeading.js';
 import { Text } from '../../components/Text.js';
 import { OUTCOME_STYLES } from '../../constants/outcomes.js';
 import { getClaim, getIneligibleReason, getInvoiceOutcome, isCloudInvoice } from '../../domain/claims.js';
-import { getTaipeiDate } from '../../domain/dates.js';
 import { getDrawDate } from '../../domain/periods.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { useToday } from '../../hooks/useToday.js';
@@ -39,13 +38,13 @@ function UnclaimedPrize({ invoice, claim, hasClaimButton }) {
 
 function ClosedPrize({ invoice, claim }) {
   const { t } = useTranslation('prizes');
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTimestampDate } = useFormatters();
   const { describePrize } = usePrizeTexts();
   const { markUnclaimed } = useClaimToggle();
   const title = describePrize(invoice);
 
   if (claim.status === 'claimed') {
-    const date = formatDate(getTaipeiDate(Date.parse(invoice.claimedAt)));
+    const date = formatTimestampDate(invoice.claimedAt);
     return (
       <Card isCompact>
         <CardHeading {...OUTCOME_STYLES.claimed} title={title} subtitle={t('claimedOn', { date })} />

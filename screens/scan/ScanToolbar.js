@@ -10,6 +10,7 @@ import { TorchButton } from '../../components/TorchButton.js';
 import { RADII, SPACING } from '../../constants/layout.js';
 import { sumPrizes } from '../../domain/claims.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { ChoosePhotosButton } from './ChoosePhotosButton.js';
 
 function Tally({ results }) {
   const { t } = useTranslation('scan');
@@ -44,13 +45,7 @@ export function ScanToolbar({ results, cameraState, isReadingPhotos, onChoosePho
         label={t('checkByKeypad')}
         onPress={() => router.navigate('/manual-entry?mode=check')}
       />
-      <IconButton
-        variant="glass"
-        icon="images-outline"
-        label={t('choosePhotos')}
-        isDisabled={isReadingPhotos}
-        onPress={onChoosePhotos}
-      />
+      <ChoosePhotosButton variant="glass" isDisabled={isReadingPhotos} onPress={onChoosePhotos} />
       <TorchButton cameraState={cameraState} />
     </Row>
   );
