@@ -65,15 +65,20 @@ export function isCloudInvoice(invoice) {
 }
 
 /**
- * Returns the one result that the user sees for an invoice: `void`, `donated`, a claim status of `getClaim`,
- * `cloudUnchecked` (no ordinary prize, but not compared with the cloud-exclusive lists), or its `prizeStatus`.
+ * Returns `void`, `donated`, `cloudUnchecked` (no ordinary prize, but not compared with the cloud-exclusive lists), or
+ * the invoice's `prizeStatus`.
  */
-export function getInvoiceOutcome(invoice, drawPeriod, today) {
+export function getInvoiceStatus(invoice) {
   if (invoice.isVoid) return 'void';
   if (invoice.isDonated) return 'donated';
-  if (invoice.prizeStatus === 'win') return getClaim(invoice, drawPeriod, today).status;
   if (invoice.prizeStatus === 'noWin' && isCloudInvoice(invoice) && !invoice.isCloudChecked) return 'cloudUnchecked';
   return invoice.prizeStatus;
+}
+
+/** Returns the one result that the user sees for an invoice: its status, or for a win the status of its claim. */
+export function getInvoiceOutcome(invoice, drawPeriod, today) {
+  const status = getInvoiceStatus(invoice);
+  return status === 'win' ? getClaim(invoice, drawPeriod, today).status : status;
 }
 
 /** Returns `{ invoice, claim }` for each of `winningInvoices`, soonest deadline first, then highest prize. */

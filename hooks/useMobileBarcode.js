@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { carrierApi } from '../store/carrier/api.js';
-import { selectUser } from '../store/session/slice.js';
+import { selectIsMember } from '../store/session/slice.js';
 import { useCachedQuery } from './useCachedQuery.js';
 
 const POLLING_INTERVALS_MS = { importing: 2_000, fetchingItems: 4_000 };
@@ -20,7 +20,7 @@ function selectPollingInterval(state) {
  * while it is unknown.
  */
 export function useMobileBarcode() {
-  const isMember = useSelector((state) => selectUser(state) !== null);
+  const isMember = useSelector(selectIsMember);
   const pollingInterval = useSelector(selectPollingInterval);
   return useCachedQuery(endpoint, undefined, { skip: !isMember, pollingInterval, skipPollingIfUnfocused: true });
 }

@@ -23,7 +23,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, fieldsByErrorCo
     }
   }
 
-  async function submit() {
+  async function submitForm() {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
@@ -33,5 +33,5 @@ export function useSchemaForm({ schema, defaultValues, onSubmit, fieldsByErrorCo
     }
   }
 
-  return { ...form, submit, isSubmitting: form.formState.isSubmitting };
+  return { ...form, submit: submitForm, isSubmitting: form.formState.isSubmitting };
 }

@@ -1,7 +1,8 @@
 import { noop, range } from 'es-toolkit';
 import { selectDraws, selectDrawsStatus, selectDrawSummary } from '../../store/draws/slice.js';
 import { dismissDrawSummary, refreshDraws, storeDraws } from '../../store/draws/thunks.js';
-import { importInvoices, saveInvoice } from '../../store/invoices/thunks.js';
+import { editInvoice, importInvoices, saveInvoice } from '../../store/invoices/thunks.js';
+import { restorePersistedSlices } from '../../store/storage/persistedSlices.js';
 import { buildDraft, freezeDate, listNumbers, openTestStore, TEST_DRAW } from '../support/testStore.js';
 
 const EXPECTED_SUMMARY = { periodIds: ['11509-10'], checkedCount: 2, winCount: 1, prizeTotal: 200 };
@@ -16,7 +17,7 @@ const OLD_DRAW = {
 let store;
 let latestDraws;
 
-async function respond({ params }) {
+async function handleRequest({ params }) {
   const periods = params ? [TEST_DRAW, OLD_DRAW].filter(({ id }) => id >= params.since) : latestDraws;
   return { data: { periods } };
 }
@@ -28,7 +29,7 @@ async function readPrizeStatuses() {
 beforeEach(async () => {
   freezeDate('2026-11-01T04:00:00Z');
   latestDraws = [TEST_DRAW];
-  store = await openTestStore({ api: { request: respond } });
+  store = await openTestStore({ api: { request: handleRequest } });
   await store.dispatch(importInvoices([buildDraft(), buildDraft({ number: 'CD00000000', date: '2026-09-05' })]));
   freezeDate('2026-11-26T04:00:00Z');
 });
@@ -81,6 +82,38 @@ test.each(range(8))('a recheck that is killed after %i writes is completed on th
 
   expect(await readPrizeStatuses()).toEqual(['win', 'noWin']);
   expect(store.select(selectDrawSummary)).toEqual(EXPECTED_SUMMARY);
+});
+
+test('a recheck that full storage refused is completed by the next refresh', async () => {
+  store.storage.setIsFull(true);
+  await store.dispatch(refreshDraws());
+  store.storage.setIsFull(false);
+
+  await store.dispatch(refreshDraws());
+
+  expect(await readPrizeStatuses()).toEqual(['win', 'noWin']);
+});
+
+test('draws that full storage refused are stored by the next refresh', async () => {
+  store.storage.setIsFull(true);
+  await store.dispatch(refreshDraws());
+  store.storage.setIsFull(false);
+  await store.dispatch(refreshDraws());
+
+  store = await store.restart();
+  await store.dispatch(restorePersistedSlices());
+
+  expect(store.select(selectDraws)).toEqual([TEST_DRAW]);
+});
+
+test('a win stays a win when it is edited while its numbers are not on the device', async () => {
+  await store.dispatch(refreshDraws());
+  store = await store.restart();
+
+  await store.dispatch(editInvoice('11509-10_AB12345678', { note: 'lunch' }));
+  await store.dispatch(storeDraws([]));
+
+  expect(listNumbers(await store.readWins())).toEqual(['AB12345678']);
 });
 
 test('a recheck keeps a cloud win that the server found', async () => {

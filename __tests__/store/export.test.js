@@ -1,4 +1,5 @@
 import { noop, range, sumBy } from 'es-toolkit';
+import { buildExportRows } from '../../domain/export/exportRows.js';
 import { createFakeFiles } from '../../dev/fakes/files.js';
 import { createFakeStorage } from '../../dev/fakes/storage.js';
 import common from '../../locales/en/common.json' with { type: 'json' };
@@ -73,6 +74,14 @@ test("a donated invoice's last 3 digits stay hidden", async () => {
   const rows = await exportRows([{ number: 'AB12345678', isDonated: true }]);
 
   expect(rows).toMatchObject([{ 'Invoice number': 'AB12345***', Status: 'Donated' }]);
+});
+
+test('a cloud invoice that was not compared with the cloud prizes is not exported as a plain "No win"', () => {
+  const [invoice] = buildInvoices([{ source: 'carrier', prizeStatus: 'noWin' }]);
+
+  const [{ status }] = buildExportRows(invoice, {});
+
+  expect(labels.statuses[status]).toBe('Cloud prizes unchecked');
 });
 
 test('a foreign amount is marked with its currency', async () => {

@@ -9,7 +9,13 @@ import { readMonthInvoices, saveInvoice } from '../../store/invoices/thunks.js';
 import { prizeAccountApi } from '../../store/prizeAccount/api.js';
 import { savePrizeAccount } from '../../store/prizeAccount/thunks.js';
 import { signIn } from '../../store/session/credentials.js';
-import { selectIsSessionExpired, selectToken, selectUser, sessionEnded } from '../../store/session/slice.js';
+import {
+  selectIsSessionExpired,
+  selectToken,
+  selectUser,
+  sessionEnded,
+  sessionExpired,
+} from '../../store/session/slice.js';
 import {
   deleteAccount,
   refreshUser,
@@ -114,6 +120,15 @@ describe('signOut', () => {
 
     expect(await store.dispatch(readMonthInvoices('2026-10'))).toEqual([]);
   });
+});
+
+test("another member's sign-in erases the synced account whose session has expired", async () => {
+  await store.dispatch(syncNow());
+  store.dispatch(sessionExpired());
+
+  await store.dispatch(startSession(await server.registerMember()));
+
+  expect(await services.storage.getAllKeys()).not.toContainEqual(expect.stringContaining(member.user.id));
 });
 
 test('deleteAccount erases unsent changes too', async () => {

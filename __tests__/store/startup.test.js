@@ -32,7 +32,7 @@ let stopApp;
 let requests;
 let isServerDown;
 
-async function respond({ method = 'GET', url }) {
+async function handleRequest({ method = 'GET', url }) {
   requests.push(`${method} ${url}`);
   if (isServerDown) throw new Error('Network Error');
   return { data: RESPONSES[`${method} ${url}`] };
@@ -56,7 +56,7 @@ beforeEach(async () => {
   const storage = createFakeStorage();
   services = {
     storage,
-    api: { request: respond },
+    api: { request: handleRequest },
     appState: createFakeAppState(),
     network: createFakeNetwork(storage),
     secureStore: createFakeSecureStore(storage),

@@ -89,6 +89,40 @@ describe.each(range(7))('a kill after %i writes of a correction', (writeCount) =
   });
 });
 
+test('a manifest write that reports a failure after it was applied loses nothing', async () => {
+  const { setItem } = store.storage;
+  jest.spyOn(store.storage, 'setItem').mockImplementationOnce(async (key, value) => {
+    await setItem(key, value);
+    throw new Error('disk I/O error');
+  });
+  await store.dispatch(saveInvoice(newDraft)).catch(noop);
+
+  // The next save is killed after it has removed the unused keys.
+  store.storage.failWritesAfter(2);
+  await store.dispatch(saveInvoice(newDraft)).catch(noop);
+
+  expect(listNumbers(await (await store.restart()).readAllInvoices())).toEqual(['AB12345678', 'CD00000000']);
+});
+
+test.each(range(5))(
+  'an import that is killed after %i writes and repeated adds each invoice once',
+  async (writeCount) => {
+    const drafts = [newDraft, { ...newDraft, number: 'GH00000000', date: '2026-06-06' }];
+    store.storage.failWritesAfter(writeCount);
+    await store.dispatch(importInvoices(drafts)).catch(noop);
+
+    store = await store.restart();
+    await store.dispatch(importInvoices(drafts));
+
+    expect(listNumbers(await store.readAllInvoices())).toEqual([
+      'AB12345678',
+      'EF00000000',
+      'CD00000000',
+      'GH00000000',
+    ]);
+  },
+);
+
 describe('an unreadable month', () => {
   let corruptKey;
 

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { partition, sum, sumBy } from 'es-toolkit';
 import { roundToCents } from '../amounts.js';
 
 const OUTLIER_FACTOR = 6;
@@ -10,7 +10,9 @@ const MAX_SLICE_COUNT = 5;
  * A single outlier is truncated, so that the other bars can still be compared with each other.
  */
 export function scaleBars(values) {
-  const [largest, secondLargest, thirdLargest] = values.filter((value) => value > 0).sort((a, b) => b - a);
+  const [largest, secondLargest, thirdLargest] = values
+    .filter((value) => value > 0)
+    .sort((first, second) => second - first);
   const hasOutlier = thirdLargest !== undefined && largest > secondLargest * OUTLIER_FACTOR;
   const axisMax = hasOutlier ? secondLargest / HEIGHT_BESIDE_OUTLIER : largest;
   return values.map((value) => ({ ratio: value > 0 ? Math.min(value / axisMax, 1) : 0, isTruncated: value > axisMax }));
@@ -18,7 +20,7 @@ export function scaleBars(values) {
 
 /** Rounds the shares of positive `values` to whole percentages that add up to 100, by largest remainder. */
 function computePercentages(values) {
-  const total = sumBy(values, (value) => value);
+  const total = sum(values);
   const shares = values.map((value) => (value / total) * 100);
   const roundedUpIndexes = [...shares.keys()]
     .sort((first, second) => (shares[second] % 1) - (shares[first] % 1))

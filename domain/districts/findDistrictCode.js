@@ -16,7 +16,7 @@ const CANONICAL_CHARACTERS = {
 };
 const VARIANT_PATTERN = new RegExp(`[${Object.keys(CANONICAL_CHARACTERS).join('')}]`, 'g');
 const SEPARATOR_PATTERN = /[ ,、()[\]【】〒-]/g;
-const PREFIX_PATTERN = /^(?:\d|郵遞區號:?|中華民國|臺灣省?|福建省)*/;
+const PREFIX_PATTERN = /^(?:\d|郵遞區號:?|[地住]址:?|Taiwan|中華民國|臺灣省?|福建省)*/;
 
 const COUNTY_CODES_BY_ALIAS = {
   臺北縣: '65000',
@@ -24,6 +24,13 @@ const COUNTY_CODES_BY_ALIAS = {
   臺中縣: '66000',
   臺南縣: '67000',
   高雄縣: '64000',
+  臺北: '63000',
+  新北: '65000',
+  基隆: '10017',
+  臺中: '66000',
+  臺南: '67000',
+  高雄: '64000',
+  馬祖: '09007',
   北縣: '65000',
   北市: '63000',
   中市: '66000',

@@ -1,10 +1,5 @@
-import { isEligibleWin } from '../claims.js';
+import { getInvoiceStatus, isEligibleWin } from '../claims.js';
 import { getVisibleNumber } from '../prizes.js';
-
-function getStatus({ isVoid, isDonated, prizeStatus }) {
-  if (isVoid) return 'void';
-  return isDonated ? 'donated' : prizeStatus;
-}
 
 /**
  * Returns one row for each item of `invoice`, or one row when it has none. An absent value is null.
@@ -27,7 +22,7 @@ export function buildExportRows(invoice, seller) {
     amount: item.amount,
     invoiceTotal: index === 0 && !invoice.isVoid ? invoice.amount : null,
     currency: invoice.currency ?? 'TWD',
-    status: getStatus(invoice),
+    status: getInvoiceStatus(invoice),
     prizeAmount: index === 0 && isEligibleWin(invoice) ? invoice.prizeAmount : null,
     carrierName: invoice.carrierName,
     buyerId: invoice.buyerId,

@@ -1,15 +1,12 @@
 // A record holds the cells of one row by field name, whichever layout the row came from.
 import { memoize } from 'es-toolkit';
 import { findDistrictCode } from '../districts/findDistrictCode.js';
+import { isVoidStatus } from '../invoices/invoice.js';
 import { getPeriodId } from '../periods.js';
 import { isMaskedNumber } from '../prizes.js';
 import { getStoreName } from '../sellers/storeName.js';
 import { isBlank, parseBusinessId, parseDecimal, parseInvoiceNumber } from './cells.js';
 import { createDateParser } from './createDateParser.js';
-
-export function isVoidStatus(status = '') {
-  return /作廢|註銷/.test(status);
-}
 
 /** Creates the reader of one file's `records`. Dates, sellers and addresses repeat, so each is parsed once. */
 export function createRecordReader(records) {

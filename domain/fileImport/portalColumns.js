@@ -1,8 +1,8 @@
 import { dropRightWhile } from 'es-toolkit';
 import { findDistrictCode } from '../districts/findDistrictCode.js';
+import { isVoidStatus } from '../invoices/invoice.js';
 import { normalizeCode } from '../text.js';
 import { isBlank, parseDecimal, parseInvoiceNumber, removeNumberFormat } from './cells.js';
-import { isVoidStatus } from './createRecordReader.js';
 
 /** In the portal's order, without underscores. 發票金額 repeats the item's amount, and is not the invoice's total. */
 const TITLES_BY_FIELD = {

@@ -24,6 +24,11 @@ export function getInvoiceMonthKey({ date, periodId }) {
   return date ? getMonthKey(date) : getPeriodMonthKeys(periodId)[0];
 }
 
+/** Reads the Ministry's status text of an invoice, from a file or from its API. */
+export function isVoidStatus(status) {
+  return /作廢|註銷/.test(status);
+}
+
 /** Returns false for the values that stand for a missing field. */
 export function hasValue(fieldValue) {
   return fieldValue !== null && fieldValue !== '';

@@ -6,8 +6,9 @@ const SELLER_ID_LENGTH = 8;
 export function indexChainStores(chains) {
   const branchesBySellerId = new Map();
   for (const chain of chains) {
-    for (const line of chain.branches.split('\n'))
+    for (const line of chain.branches.split('\n')) {
       branchesBySellerId.set(line.slice(0, SELLER_ID_LENGTH), { chain, line });
+    }
   }
 
   return function findChainStore(sellerId) {

@@ -1,6 +1,6 @@
 import { api } from '../api.js';
 
-export const capabilitiesApi = api.injectEndpoints({
+const capabilitiesApi = api.injectEndpoints({
   endpoints: (build) => ({
     /** Resolves to `{ carrier, billPay, passwordReset }`: the optional features that the server has configured. */
     getCapabilities: build.query({ query: () => ({ url: '/capabilities' }) }),

@@ -1,6 +1,7 @@
 import { delay, uniq } from 'es-toolkit';
 import { buildExportRows } from '../../domain/export/exportRows.js';
 import { writeWorkbook } from '../../domain/export/workbook.js';
+import { createCodedError } from '../createCodedError.js';
 import { readMonthInvoices } from '../invoices/thunks.js';
 import { selectSellerResolver } from '../sellers/selectors.js';
 
@@ -10,10 +11,6 @@ const MAX_ROW_COUNT = 50_000;
 const RENDER_DELAY_MS = 20;
 // Building the workbook is the longest step, and reports no progress of its own.
 const PROGRESS_BEFORE_WRITE = 0.6;
-
-function createExportError(code, message, cause) {
-  return Object.assign(new Error(message, { cause }), { code });
-}
 
 /**
  * Writes the invoices of `monthKeys`, oldest first, to an .xlsx file in the cache directory, and resolves to
@@ -39,14 +36,14 @@ export function exportInvoices({ monthKeys, labels, onProgress }) {
       const invoices = await dispatch(readMonthInvoices(monthKey));
       for (const invoice of [...invoices].reverse()) rows.push(...buildExportRows(invoice, resolveSeller(invoice)));
       if (rows.length > MAX_ROW_COUNT) {
-        throw createExportError('EXPORT_TOO_LARGE', `export exceeds ${MAX_ROW_COUNT} rows at month ${monthKey}`);
+        throw createCodedError('EXPORT_TOO_LARGE', `export exceeds ${MAX_ROW_COUNT} rows at month ${monthKey}`);
       }
     }
 
     await reportStep(monthKeys.length);
     const fileName = `piaoji_${uniq([monthKeys[0], monthKeys.at(-1)]).join('_')}.xlsx`;
-    const uri = await services.files.writeCacheFile(fileName, await writeWorkbook(rows, labels)).catch((cause) => {
-      throw createExportError('EXPORT_WRITE_FAILED', `cannot write "${fileName}"`, cause);
+    const uri = await services.files.writeCacheFile(fileName, await writeWorkbook(rows, labels)).catch((error) => {
+      throw createCodedError('EXPORT_WRITE_FAILED', `cannot write "${fileName}": ${error.message}`);
     });
     return { uri, fileName, rowCount: rows.length };
   };

@@ -35,6 +35,8 @@ export async function readInvoice(reader, invoiceId) {
 /** Returns `invoice` with its current prize result; the same object when the result is unchanged. */
 export function applyPrize(invoice, draw, today) {
   const prize = checkPrize(invoice, draw, today);
+  // A win stays listed, with its reminders, when the stored draws are lost and cannot be fetched yet.
+  if (prize.prizeStatus === 'unchecked' && invoice.prizeTier) return invoice;
   return Object.keys(prize).every((field) => prize[field] === invoice[field]) ? invoice : { ...invoice, ...prize };
 }
 

@@ -1,6 +1,6 @@
 // Each thunk resolves after its write. It rejects with the code STORAGE_WRITE_FAILED when the write fails, and with
 // a ZodError when its input is invalid.
-import { delay, groupBy, pick, pickBy } from 'es-toolkit';
+import { delay, groupBy, omit, pick, pickBy } from 'es-toolkit';
 import { applyEdit, markAddedByUser, pickEditableValues } from '../../domain/invoices/edits.js';
 import { createInvoice, hasSameLotteryNumber } from '../../domain/invoices/invoice.js';
 import { truncateToLimits } from '../../domain/invoices/limits.js';
@@ -11,6 +11,18 @@ import { parseBatch } from '../../domain/sync/parseBatch.js';
 import { runTransaction } from '../account/runTransaction.js';
 import { getLiveRecords, getMonthShardName } from '../database/shards.js';
 import { mergeIntoStoredInvoices, readInvoice, readPeriodInvoices, writeInvoices } from './invoiceShards.js';
+
+// A correction drops these: they describe the old number, and must not override a stored invoice of the new one.
+const NUMBER_SPECIFIC_FIELDS = [
+  'createdAt',
+  'updatedAt',
+  'editTimes',
+  'isCloudChecked',
+  'cloudPrizeTier',
+  'prizeStatus',
+  'prizeTier',
+  'prizeAmount',
+];
 
 function parseDraft(draft, now) {
   return createInvoice(invoiceSchema.parse(draft), now);
@@ -79,8 +91,7 @@ export function correctInvoice(invoiceId, draft) {
       return { invoice: await writeEdit(transaction, stored, corrected), isDuplicate: false };
     }
     await writeTombstone(transaction, stored);
-    // The edit times and cloud result describe the old number, and must not override a stored invoice of the new one.
-    const { createdAt, updatedAt, editTimes, isCloudChecked, cloudPrizeTier, ...fields } = corrected;
+    const fields = omit(corrected, NUMBER_SPECIFIC_FIELDS);
     const claimedAt = hasSameLotteryNumber(stored, corrected) ? stored.claimedAt : null;
     return addInvoice(transaction, createInvoice({ ...fields, claimedAt }, transaction.now));
   });

@@ -18,10 +18,11 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectUser: (state) => state.user,
+    selectIsMember: (state) => state.user !== null,
     selectToken: (state) => state.token,
     selectIsSessionExpired: (state) => state.user !== null && state.token === null,
   },
 });
 
 export const { sessionStarted, sessionEnded, sessionExpired, userReceived } = sessionSlice.actions;
-export const { selectUser, selectToken, selectIsSessionExpired } = sessionSlice.selectors;
+export const { selectUser, selectIsMember, selectToken, selectIsSessionExpired } = sessionSlice.selectors;

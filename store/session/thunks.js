@@ -33,6 +33,9 @@ export function restoreSession() {
 /** Stores a session that the server has issued, and opens its account. */
 export function startSession({ token, user }) {
   return async (dispatch, getState, { services, jsonStorage }) => {
+    const previousUserId = selectUser(getState())?.id;
+    // Another member can sign in while a session is expired, which must leave as little behind as a sign-out.
+    if (previousUserId && previousUserId !== user.id) await dispatch(signOut());
     const wasExpired = selectIsSessionExpired(getState());
     await services.secureStore.setItem(SESSION_KEY, JSON.stringify({ userId: user.id, token }));
     await jsonStorage.writeValue(USER_KEY, user);

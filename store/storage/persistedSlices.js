@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { databaseChanged } from '../account/slice.js';
 import { drawsRestored, selectDraws } from '../draws/slice.js';
 import { settingsRestored, settingsSchema, selectSettings } from '../settings.js';
 import { getDeviceKey } from './keys.js';
@@ -25,11 +26,24 @@ export function restorePersistedSlices() {
 
 export function addPersistenceListeners(startListening) {
   for (const { name, selectValue, createAction } of PERSISTED_SLICES) {
-    startListening({
-      predicate: (action, state, previousState) =>
-        !createAction.match(action) && selectValue(state) !== selectValue(previousState),
-      effect: (_action, { dispatch, getState, extra }) =>
-        extra.jsonStorage.writeValue(getDeviceKey(name), selectValue(getState())).catch(() => dispatch(writeFailed())),
-    });
+    let hasWriteFailed = false;
+
+    function needsWrite(action, state, previousState) {
+      // A commit shows that storage accepts writes again.
+      if (databaseChanged.match(action)) return hasWriteFailed;
+      return !createAction.match(action) && selectValue(state) !== selectValue(previousState);
+    }
+
+    async function writeSlice(_action, { dispatch, getState, extra: { jsonStorage } }) {
+      hasWriteFailed = false;
+      try {
+        await jsonStorage.writeValue(getDeviceKey(name), selectValue(getState()));
+      } catch {
+        hasWriteFailed = true;
+        dispatch(writeFailed());
+      }
+    }
+
+    startListening({ predicate: needsWrite, effect: writeSlice });
   }
 }

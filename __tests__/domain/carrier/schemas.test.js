@@ -29,6 +29,7 @@ test.each([
   ['telecom', '(02) 2345-6789', '0223456789'],
   ['utility', '11512 bb20481024 a7k3q9', '11512BB20481024A7K3Q9'],
   ['ecommerce', ' Shopper-01 ', 'Shopper-01'],
+  ['crossBorderEmail', 'me@example。com', 'me@example.com'],
   ['crossBorderEmail', ' Me@Example.com', 'me@example.com'],
 ])('normalizes the %s ID %j', (kind, externalId, expectedId) => {
   expect(carrierSchema.parse({ kind, label: 'A', cardType: 'ee0001', externalId }).externalId).toBe(expectedId);

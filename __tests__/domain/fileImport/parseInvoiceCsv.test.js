@@ -27,7 +27,7 @@ function buildPortalFile(...rows) {
 }
 
 /** Saves `text` as a spreadsheet does after opening it as comma-separated: padded to its widest row. */
-function resave(text, { delimiter = ',', mapCells = (cells) => cells } = {}) {
+function resaveText(text, { delimiter = ',', mapCells = (cells) => cells } = {}) {
   const rows = text.split(/\r?\n/).map((line) => line.split(','));
   const width = Math.max(...rows.map((cells) => cells.length));
   return rows
@@ -103,7 +103,7 @@ describe('portal download', () => {
   });
 
   test('ignores a column that the user added', () => {
-    const text = resave(PORTAL, { mapCells: (cells) => cells.toSpliced(14, 0, '備註') });
+    const text = resaveText(PORTAL, { mapCells: (cells) => cells.toSpliced(14, 0, '備註') });
 
     expect(parseInvoices(text)).toEqual(parseInvoices(PORTAL));
   });
@@ -111,7 +111,7 @@ describe('portal download', () => {
   test('reads reordered columns by their titles', () => {
     const text = buildPortalFile({}, { name: '少冰,半糖' });
 
-    expect(parseInvoices(resave(text, { mapCells: (cells) => cells.reverse() }))).toEqual(parseInvoices(text));
+    expect(parseInvoices(resaveText(text, { mapCells: (cells) => cells.reverse() }))).toEqual(parseInvoices(text));
   });
 
   test.each([
@@ -175,9 +175,9 @@ describe.each([
     ['empty rows', text.replace(/\n(?=[MD手])/g, `\n\n${delimiter.repeat(3)}\n`)],
     ['a title row', `我的發票, 2026; 備份\n\n${text}`],
     ['lower-case numbers', text.replaceAll('AB1', 'ab1')],
-    ["a spreadsheet's padding", resave(text)],
-    ["a spreadsheet's semicolons", resave(text, { delimiter: ';' })],
-    ["a spreadsheet's quotes", resave(text, { mapCells: (cells) => cells.map((cell) => `"${cell}"`) })],
+    ["a spreadsheet's padding", resaveText(text)],
+    ["a spreadsheet's semicolons", resaveText(text, { delimiter: ';' })],
+    ["a spreadsheet's quotes", resaveText(text, { mapCells: (cells) => cells.map((cell) => `"${cell}"`) })],
   ])('gives the same invoices with %s', (_variant, variantText) => {
     expect(parseInvoiceCsv(variantText)).toEqual({ invoices: parseInvoices(text), skippedRows: [] });
   });
@@ -222,7 +222,7 @@ describe('skipped rows', () => {
   });
 
   test('skips a row whose shifted cells were then reordered', () => {
-    const { skippedRows } = parseInvoiceCsv(resave(PORTAL, { mapCells: (cells) => cells.reverse() }));
+    const { skippedRows } = parseInvoiceCsv(resaveText(PORTAL, { mapCells: (cells) => cells.reverse() }));
 
     expect(skippedRows).toMatchObject([{ rowNumber: 7, reason: 'COLUMNS_MISALIGNED' }]);
   });

@@ -14,7 +14,7 @@ function parseRows(leftText, rightText) {
   return parseInvoiceQr(leftText, rightText).items.map(({ name, qty, unitPrice }) => `${name}|${qty}|${unitPrice}`);
 }
 
-function misdecode(text, encoding, scannerEncoding) {
+function transcodeText(text, encoding, scannerEncoding) {
   return iconv.decode(iconv.encode(text, encoding), scannerEncoding);
 }
 
@@ -61,7 +61,7 @@ describe('header', () => {
   });
 
   test('reads a code whose byte order mark was scanned as Latin-1', () => {
-    expect(parseRows(misdecode(`\ufeff${PREFIX}:1:1:雞肉飯:1:100`, 'utf8', 'latin1'))).toEqual(['雞肉飯|1|100']);
+    expect(parseRows(transcodeText(`\ufeff${PREFIX}:1:1:雞肉飯:1:100`, 'utf8', 'latin1'))).toEqual(['雞肉飯|1|100']);
   });
 
   test.each([
@@ -154,21 +154,23 @@ describe('item names', () => {
     ['A餐', 'big5', 1],
     ['冬瓜茶', 'utf8', 0],
   ])('repairs %s in %s that was scanned as Latin-1 under flag %i', (name, encoding, flag) => {
-    expect(parseRows(`${PREFIX}:1:1:${flag}:${misdecode(name, encoding, 'latin1')}:1:100`)).toEqual([`${name}|1|100`]);
+    expect(parseRows(`${PREFIX}:1:1:${flag}:${transcodeText(name, encoding, 'latin1')}:1:100`)).toEqual([
+      `${name}|1|100`,
+    ]);
   });
 
   test.each(['big5', 'utf8'])('joins a %s character that is split between the codes', (encoding) => {
-    const bytes = misdecode('冬瓜茶', encoding, 'latin1');
+    const bytes = transcodeText('冬瓜茶', encoding, 'latin1');
 
     expect(parseRows(`${PREFIX}:1:1:0:${bytes.slice(0, 5)}`, `**${bytes.slice(5)}:1:20`)).toEqual(['冬瓜茶|1|20']);
   });
 
   test('omits an undeclared Big5 name that Shift JIS destroyed', () => {
-    expect(parseRows(`${PREFIX}:1:1:1:${misdecode('便當:1:80', 'big5', 'shift_jis')}`)).toEqual([]);
+    expect(parseRows(`${PREFIX}:1:1:1:${transcodeText('便當:1:80', 'big5', 'shift_jis')}`)).toEqual([]);
   });
 
   test('omits an item whose name was destroyed', () => {
-    expect(parseRows(`${PREFIX}:2:2:0:${misdecode('冬瓜茶', 'big5', 'utf8')}:1:20:Tea:1:80`)).toEqual(['Tea|1|80']);
+    expect(parseRows(`${PREFIX}:2:2:0:${transcodeText('冬瓜茶', 'big5', 'utf8')}:1:20:Tea:1:80`)).toEqual(['Tea|1|80']);
   });
 });
 
