@@ -1,5 +1,6 @@
 import { requestData } from '../api.js';
-import { refreshUser } from '../session/thunks.js';
+import { selectUser } from '../session/slice.js';
+import { refreshUser, storeUser } from '../session/thunks.js';
 import { REWARD_TAGS, rewardsApi } from './api.js';
 
 const { invalidateTags, updateQueryData } = rewardsApi.util;
@@ -12,11 +13,18 @@ export function refreshRewards() {
   };
 }
 
+/** Stores `changes` that the server has confirmed, so that they show even if the next `GET /me` fails. */
+function patchUser(changes) {
+  return (dispatch, getState) => dispatch(storeUser({ ...selectUser(getState()), ...changes }));
+}
+
 /** Refreshes after a failure too: a refusal means outdated data, and a request that timed out may have been applied. */
 function sendChange(config) {
   return async (dispatch) => {
     try {
-      return await dispatch(requestData({ method: 'POST', data: {}, ...config }));
+      const response = await dispatch(requestData({ method: 'POST', data: {}, ...config }));
+      if (response.coins !== undefined) await dispatch(patchUser({ coins: response.coins }));
+      return response;
     } finally {
       dispatch(refreshRewards());
     }
@@ -93,17 +101,17 @@ export function saveDelivery(orderId, delivery) {
   };
 }
 
-function saveUserSelection(url, data) {
+function saveUserSelection(url, data, userChanges) {
   return async (dispatch) => {
     await dispatch(requestData({ method: 'PUT', url, data }));
-    await dispatch(refreshUser());
+    await dispatch(patchUser(userChanges));
   };
 }
 
 export function applyTheme(themeId) {
-  return saveUserSelection('/me/theme', { themeId });
+  return saveUserSelection('/me/theme', { themeId }, { themeId });
 }
 
 export function applyTitle(titleId) {
-  return saveUserSelection('/me/title', { titleId });
+  return saveUserSelection('/me/title', { titleId }, { selectedTitle: titleId });
 }

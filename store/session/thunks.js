@@ -84,7 +84,7 @@ export function deleteAccount() {
   };
 }
 
-function storeUser(user) {
+export function storeUser(user) {
   return async (dispatch, getState, { jsonStorage }) => {
     const currentUser = selectUser(getState());
     // A response can arrive after its member has signed out.

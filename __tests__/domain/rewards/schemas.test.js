@@ -17,12 +17,15 @@ const OFFER = {
   code: 'CODE',
 };
 
-test.each(['a0b1c2d3e4', ' A0B1C-2D3E4 ', 'Ａ０Ｂ１Ｃ２Ｄ３Ｅ４', 'AOBlC2D3E4'])(
-  'reads the referral code %j',
-  (code) => {
-    expect(referralSchema.parse({ code })).toEqual({ code: 'A0B1C2D3E4' });
-  },
-);
+test.each([
+  'a0b1c2d3e4',
+  ' A0B1C-2D3E4 ',
+  'Ａ０Ｂ１Ｃ２Ｄ３Ｅ４',
+  'AOBlC2D3E4',
+  '輸入我的邀請碼 A0B1C2D3E4，就送 30 金幣！',
+])('reads the referral code %j', (code) => {
+  expect(referralSchema.parse({ code })).toEqual({ code: 'A0B1C2D3E4' });
+});
 
 test.each([
   ['phone', '０９１２－３４５－６７８', '0912345678'],
