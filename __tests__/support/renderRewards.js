@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { renderApp } from './renderApp.js';
 import { createPoster } from './rewards.js';
 
@@ -12,4 +13,8 @@ export async function renderRewards(server, { coins = 0, pet, ownedItemIds = [],
   const readUser = () => server.sendRequest('GET', '/me', session);
   const app = await renderApp({ server, session: { ...session, user: await readUser() }, ...options });
   return { ...app, readUser };
+}
+
+export function findBalance(coins) {
+  return screen.findByRole('button', { name: `Balance: ${coins} coins` });
 }

@@ -29,8 +29,8 @@ export function InvoiceExtraPrize({ invoice }) {
         icon="sparkles-outline"
         tone={win ? 'purple' : 'neutral'}
         title={win ? t('extra.won', { coins: win.prizeCoins }) : t('extra.notEntered')}
-        subtitle={t(win ? 'extra.subtitle' : 'extra.notEnteredReason')}
-        onPress={win && (() => router.push('/coins'))}
+        subtitle={t(win ? 'extra.wonSubtitle' : 'extra.notEnteredReason')}
+        onPress={win && (() => router.navigate('/coins'))}
       />
     </ListGroup>
   );

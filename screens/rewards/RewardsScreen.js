@@ -9,6 +9,7 @@ import { getPet } from '../../store/rewards/api.js';
 import { CoinBalance } from './coins/CoinBalance.js';
 import { LatestExtraDraw } from './extraDraws/LatestExtraDraw.js';
 import { OfferCarousel } from './offers/OfferCarousel.js';
+import { OrdersLink } from './orders/OrdersLink.js';
 import { PetCard } from './pet/PetCard.js';
 import { RewardsPage } from './RewardsPage.js';
 import { FeaturedTasks } from './tasks/FeaturedTasks.js';
@@ -28,7 +29,7 @@ export function RewardsScreen() {
         icon="bag-handle-outline"
         variant="outlined"
         label={t('shop:title')}
-        onPress={() => router.push('/shop')}
+        onPress={() => router.navigate('/shop')}
       />
     </>
   );
@@ -47,6 +48,7 @@ export function RewardsScreen() {
           <FeaturedTasks />
           <OfferCarousel />
           <SectionHeader title={t('common:more')} />
+          <OrdersLink />
           <LatestExtraDraw />
           <ListGroup>
             {LINKS.map(({ name, ...rowProps }) => (
@@ -54,7 +56,7 @@ export function RewardsScreen() {
                 key={name}
                 title={t(`links.${name}.title`)}
                 subtitle={t(`links.${name}.subtitle`)}
-                onPress={() => router.push(`/${name}`)}
+                onPress={() => router.navigate(`/${name}`)}
                 {...rowProps}
               />
             ))}

@@ -10,6 +10,6 @@ export function usePayoutFeedback() {
 
   return function announcePayout({ rewardCoins, hasNewTitle }) {
     haptics.play('win');
-    showMessage(t(hasNewTitle ? 'coins.earnedWithTitle' : 'coins.earned', { coins: rewardCoins }));
+    showMessage(t(hasNewTitle ? 'coins.earnedWithTitle' : 'coins.earned', { count: rewardCoins }));
   };
 }

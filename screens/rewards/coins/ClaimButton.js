@@ -5,23 +5,23 @@ import { RADII } from '../../../constants/layout.js';
 import { usePayoutFeedback } from '../usePayoutFeedback.js';
 import { useServerAction } from '../useServerAction.js';
 
-/** Dispatches the thunk `claim`, which pays `coins`. */
-export function ClaimButton({ coins, claim, style }) {
+/** Dispatches `claimThunk`, which pays `coins`. It is a pill for the end of a row, unless `isFullWidth`. */
+export function ClaimButton({ coins, claimThunk, isFullWidth, style }) {
   const { t } = useTranslation('rewards');
   const { runAction, isRunning, isOffline } = useServerAction();
   const announcePayout = usePayoutFeedback();
   return (
     <Button
-      isCompact
+      isCompact={!isFullWidth}
       label={t('coins.claim', { coins })}
       isLoading={isRunning}
       isDisabled={isOffline}
-      onPress={() => runAction(claim, announcePayout)}
-      style={[styles.button, style]}
+      onPress={() => runAction(claimThunk, announcePayout)}
+      style={[!isFullWidth && styles.pill, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { maxWidth: '45%', paddingHorizontal: 14, borderRadius: RADII.pill },
+  pill: { maxWidth: '45%', paddingHorizontal: 14, borderRadius: RADII.pill },
 });

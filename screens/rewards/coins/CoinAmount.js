@@ -20,7 +20,7 @@ export function CoinAmount({ amount, variant = 'body', color }) {
   const amountText = useFormatters().formatNumber(amount);
   const iconSize = TEXT_VARIANTS[variant].fontSize + 3;
   return (
-    <Row accessible aria-label={t('coins.amount', { coins: amountText })} gap={iconSize / 4}>
+    <Row accessible aria-label={t('coins.amount', { count: amount })} gap={iconSize / 4}>
       <Svg width={iconSize} height={iconSize} viewBox="0 0 24 24">
         <CoinShape />
       </Svg>

@@ -15,9 +15,9 @@ export function CoinBalance({ isCompact }) {
   const { coins } = useSelector(selectUser);
   return (
     <Touchable
-      aria-label={t('coins.balanceLabel', { coins })}
+      aria-label={t('coins.balanceLabel', { count: coins })}
       hitSlop={SPACING.xs}
-      onPress={() => router.push('/coins')}
+      onPress={() => router.navigate('/coins')}
       style={[styles.pill, isCompact && styles.compact, { backgroundColor: tones.gold.tint }]}
     >
       <CoinAmount amount={coins} variant={isCompact ? 'body' : 'title'} color="goldText" />

@@ -33,7 +33,7 @@ export function LedgerRow({ entry: { amount, reason, label, invoiceId, createdAt
           {`${isCredit ? '+' : ''}${formatNumber(amount)}`}
         </Text>
       }
-      onPress={invoiceId ? () => router.push(`/invoice/${invoiceId}`) : undefined}
+      onPress={invoiceId ? () => router.navigate(`/invoice/${invoiceId}`) : undefined}
     />
   );
 }

@@ -21,7 +21,7 @@ export function OfferCard({ offer, style }) {
   const date = formatMonthDay(getTaipeiDate(Date.parse(offer.expiresAt)));
 
   return (
-    <Card onPress={() => router.push(`/offers/${offer.id}`)} style={[styles.card, style]}>
+    <Card onPress={() => router.navigate(`/offers/${offer.id}`)} style={[styles.card, style]}>
       <OfferArtwork category={offer.merchantCategory} height={92}>
         <Badge label={t('offers.until', { date })} style={[styles.expiry, { backgroundColor: colors.card }]} />
       </OfferArtwork>

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { ListGroup } from '../../../components/ListGroup.js';
+import { ListRow } from '../../../components/ListRow.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
 import { GUTTER } from '../../../constants/layout.js';
 import { useCachedQuery } from '../../../hooks/useCachedQuery.js';
@@ -9,16 +11,35 @@ import { OfferCard } from './OfferCard.js';
 
 const FEATURED_OFFER_COUNT = 6;
 
+function NoOffersSection() {
+  const { t } = useTranslation('rewards');
+  return (
+    <>
+      <SectionHeader title={t('offers.forYou')} />
+      <ListGroup>
+        <ListRow
+          accessible
+          icon="pricetag-outline"
+          tone="pink"
+          title={t('offers.emptyTitle')}
+          subtitle={t('offers.emptyMessage')}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
 export function OfferCarousel() {
   const { t } = useTranslation('rewards');
-  const { offers = [] } = useCachedQuery(getOffers).data ?? {};
-  if (offers.length === 0) return null;
+  const offers = useCachedQuery(getOffers).data?.offers;
+  if (!offers) return null;
+  if (offers.length === 0) return <NoOffersSection />;
 
   return (
     <>
       <SectionHeader
         title={t('offers.forYou')}
-        action={{ label: t('offers.all'), onPress: () => router.push('/offers') }}
+        action={{ label: t('offers.all'), onPress: () => router.navigate('/offers') }}
       />
       <ScrollView
         horizontal
@@ -36,6 +57,6 @@ export function OfferCarousel() {
 
 const styles = StyleSheet.create({
   carousel: { flexGrow: 0, marginHorizontal: -GUTTER },
-  cards: { gap: 10, paddingHorizontal: GUTTER },
-  card: { width: 236 },
+  cards: { flexGrow: 1, gap: 10, paddingHorizontal: GUTTER },
+  card: { flexGrow: 1, width: 236 },
 });

@@ -104,7 +104,7 @@ function OfferDetails({ offer }) {
             icon="receipt-outline"
             title={reason}
             subtitle={offer.triggerDate && formatDate(offer.triggerDate)}
-            onPress={() => router.push(`/invoice/${offer.triggeredByInvoiceId}`)}
+            onPress={() => router.navigate(`/invoice/${offer.triggeredByInvoiceId}`)}
           />
         )}
       </ListGroup>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState.js';
+import { openRoute } from '../../../components/navigation.js';
 import { getOffers } from '../../../store/rewards/api.js';
 import { RewardsPage } from '../RewardsPage.js';
 import { OfferCard } from './OfferCard.js';
@@ -16,6 +17,7 @@ export function OffersScreen() {
             illustration={{ icon: 'pricetag', tone: 'pink' }}
             title={t('offers.emptyTitle')}
             message={t('offers.emptyMessage')}
+            action={{ label: t('tasks.actions.invoice'), icon: 'scan', onPress: () => openRoute('/scan') }}
           />
         )
       }

@@ -20,7 +20,7 @@ export function OrdersLink() {
         tone="teal"
         title={t('orders.title')}
         trailing={<OrderStatusBadge status={order.status} />}
-        onPress={() => router.push('/orders')}
+        onPress={() => router.navigate('/orders')}
       />
     </ListGroup>
   );

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { EmptyState } from '../../../components/EmptyState.js';
+import { Icon } from '../../../components/Icon.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
-import { RADII, SPACING } from '../../../constants/layout.js';
+import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
 import { getTaipeiDate } from '../../../domain/dates.js';
 import { OPEN_ORDER_STATUSES } from '../../../domain/rewards/orders.js';
@@ -21,16 +22,19 @@ import { OrderStatusBadge } from './OrderStatusBadge.js';
 function DeliveryAddress({ delivery: { recipientName, phone, postalCode, address } }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.address, { backgroundColor: colors.inset }]}>
-      <Text variant="section">{`${recipientName} · ${phone}`}</Text>
-      <Text variant="footnote" color="secondary">{`${postalCode} ${address}`}</Text>
-    </View>
+    <Row accessible style={[styles.address, { borderColor: colors.border }]}>
+      <Icon name="location-outline" color="secondary" />
+      <View style={styles.labels}>
+        <Text variant="section">{`${recipientName} · ${phone}`}</Text>
+        <Text variant="footnote" color="secondary">{`${postalCode} ${address}`}</Text>
+      </View>
+    </Row>
   );
 }
 
 function OrderCard({ order: { id, name, artwork, priceCoins, status, delivery, trackingNumber, createdAt } }) {
   const { t } = useTranslation('shop');
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatDate } = useFormatters();
   const localize = useLocalizer();
   return (
     <Card>
@@ -44,9 +48,7 @@ function OrderCard({ order: { id, name, artwork, priceCoins, status, delivery, t
           </Text>
         </View>
       </Row>
-      <Text variant="footnote">
-        {t(`orders.messages.${status}`, { trackingNumber, coins: formatNumber(priceCoins) })}
-      </Text>
+      <Text variant="footnote">{t(`orders.messages.${status}`, { trackingNumber, coins: priceCoins })}</Text>
       {delivery && <DeliveryAddress delivery={delivery} />}
       {trackingNumber && <CopyButton isCompact label={t('orders.copyTracking')} text={trackingNumber} />}
       {OPEN_ORDER_STATUSES.includes(status) && (
@@ -54,7 +56,7 @@ function OrderCard({ order: { id, name, artwork, priceCoins, status, delivery, t
           isCompact
           variant={delivery ? 'secondary' : 'primary'}
           label={t(delivery ? 'orders.changeDelivery' : 'orders.addDelivery')}
-          onPress={() => router.push(`/orders/${id}/delivery`)}
+          onPress={() => router.navigate(`/orders/${id}/delivery`)}
         />
       )}
     </Card>
@@ -83,5 +85,5 @@ export function OrdersScreen() {
 
 const styles = StyleSheet.create({
   labels: { flex: 1, alignItems: 'flex-start', gap: 2 },
-  address: { gap: 2, padding: SPACING.md, borderRadius: RADII.input },
+  address: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });

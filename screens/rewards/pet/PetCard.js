@@ -23,7 +23,7 @@ export function PetCard({ storedPet }) {
   return (
     <>
       <Card onLayout={onLayout} style={styles.card}>
-        <Touchable aria-label={t('visit')} onPress={() => router.push('/pet')} style={styles.scene}>
+        <Touchable aria-label={t('visit')} onPress={() => router.navigate('/pet')} style={styles.scene}>
           <PetScene
             pet={pet}
             reaction={reaction}

@@ -12,9 +12,10 @@ import { createReaction } from './reactions.js';
 export function PetCareButtons({ isCompact, onReaction }) {
   const { t } = useTranslation('pet');
   const [openKind, setOpenKind] = useState(null);
+  const closeSheet = () => setOpenKind(null);
 
-  function handlePurchase(pet, item) {
-    setOpenKind(null);
+  function handlePurchase({ pet }, item) {
+    closeSheet();
     onReaction(createReaction(pet, item));
   }
 
@@ -29,8 +30,8 @@ export function PetCareButtons({ isCompact, onReaction }) {
         style={styles.button}
       />
       {openKind && (
-        <BottomSheet isVisible title={t(`sheetTitles.${openKind}`)} onClose={() => setOpenKind(null)}>
-          <PetItemList kind={openKind} onPurchased={handlePurchase} />
+        <BottomSheet isVisible title={t(`sheetTitles.${openKind}`)} onClose={closeSheet}>
+          <PetItemList kind={openKind} onPurchased={handlePurchase} onClose={closeSheet} />
         </BottomSheet>
       )}
     </Row>

@@ -20,7 +20,7 @@ export function PetGiftRow({ pet }) {
         tone={status === 'locked' ? 'neutral' : 'pink'}
         title={t('gift.title')}
         subtitle={t(`gift.${status}`)}
-        trailing={status === 'ready' && <ClaimButton coins={pet.giftCoins} claim={collectPetGift()} />}
+        trailing={status === 'ready' && <ClaimButton coins={pet.giftCoins} claimThunk={collectPetGift()} />}
       />
     </ListGroup>
   );

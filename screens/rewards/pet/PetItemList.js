@@ -10,54 +10,63 @@ import { SectionHeader } from '../../../components/SectionHeader.js';
 import { Skeleton } from '../../../components/Skeleton.js';
 import { getUnavailableCode } from '../../../domain/rewards/shop.js';
 import { useCachedQuery } from '../../../hooks/useCachedQuery.js';
-import { useFormatters } from '../../../hooks/useFormatters.js';
 import { getShop } from '../../../store/rewards/api.js';
 import { selectUser } from '../../../store/session/slice.js';
 import { CoinAmount } from '../coins/CoinAmount.js';
+import { MissingCoinsBanner } from '../coins/MissingCoinsBanner.js';
 import { ItemArtwork } from '../shop/ItemArtwork.js';
 import { usePurchase } from '../shop/usePurchase.js';
 import { useLocalizer } from '../useLocalizer.js';
 
-function PetItemRow({ item, onPurchased }) {
+function PetItemRow({ item, isPending, ...rowProps }) {
   const { t } = useTranslation('shop');
   const localize = useLocalizer();
-  const { purchaseItem, isRunning, isOffline } = usePurchase(item, ({ pet }) => onPurchased(pet, item));
   return (
     <ListRow
       leading={<ItemArtwork artwork={item.artwork} size={48} />}
       title={localize(item.name)}
       subtitle={t(`facts.${item.kind}`, { growth: item.growth })}
-      trailing={isRunning ? <ActivityIndicator /> : <CoinAmount amount={item.priceCoins} />}
+      trailing={isPending ? <ActivityIndicator /> : <CoinAmount amount={item.priceCoins} />}
       hasChevron={false}
-      isDisabled={isOffline || isRunning}
-      onPress={purchaseItem}
+      {...rowProps}
     />
   );
 }
 
-/** The shop's items of `kind`. One tap buys an item, then calls `onPurchased(pet, item)`. */
-export function PetItemList({ kind, onPurchased }) {
+/** The shop's items of `kind`, in a sheet. One tap buys an item, then calls `onPurchased(response, item)`. */
+export function PetItemList({ kind, onPurchased, onClose }) {
   const { t } = useTranslation('pet');
-  const { formatNumber } = useFormatters();
   const { coins } = useSelector(selectUser);
   const query = useCachedQuery(getShop);
+  const { purchaseItem, pendingItemId, isOffline } = usePurchase(onPurchased);
 
   function renderItems({ items }) {
     const availableItems = items.filter((item) => item.kind === kind && !getUnavailableCode(item));
     if (availableItems.length === 0) return <Banner message={t('shop:emptyMessage')} />;
+
+    const lowestPriceCoins = Math.min(...availableItems.map(({ priceCoins }) => priceCoins));
     return (
-      <ListGroup>
-        {availableItems.map((item) => (
-          <PetItemRow key={item.id} item={item} onPurchased={onPurchased} />
-        ))}
-      </ListGroup>
+      <>
+        <ListGroup>
+          {availableItems.map((item) => (
+            <PetItemRow
+              key={item.id}
+              item={item}
+              isPending={item.id === pendingItemId}
+              isDisabled={isOffline || pendingItemId !== null}
+              onPress={() => purchaseItem(item)}
+            />
+          ))}
+        </ListGroup>
+        <MissingCoinsBanner priceCoins={lowestPriceCoins} onClose={onClose} />
+      </>
     );
   }
 
   return (
     <>
       {query.data && <OfflineBanner message={t('shop:offline')} />}
-      <SectionHeader title={t('tapToBuy')} value={t('rewards:coins.balanceLabel', { coins: formatNumber(coins) })} />
+      <SectionHeader title={t('tapToBuy')} value={t('rewards:coins.balanceLabel', { count: coins })} />
       <QueryContent query={query} skeleton={<Skeleton rowCount={3} />}>
         {renderItems}
       </QueryContent>

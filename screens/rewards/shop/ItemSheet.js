@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text.js';
 import { SPACING } from '../../../constants/layout.js';
 import { getTaipeiDate } from '../../../domain/dates.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useToast } from '../../../hooks/useToast.js';
 import { PetProgress } from '../pet/PetProgress.js';
 import { PetScene } from '../pet/PetScene.js';
 import { createReaction } from '../pet/reactions.js';
@@ -39,14 +40,21 @@ function ItemFacts({ item: { kind, growth, stock, endsAt, isOwned } }) {
 export function ItemSheet({ item, onClose }) {
   const { t } = useTranslation('shop');
   const localize = useLocalizer();
+  const navigation = useNavigation();
+  const { showMessage } = useToast();
   const [reaction, setReaction] = useState(null);
+
+  function requestDelivery(orderId) {
+    const openForm = () => router.navigate(`/orders/${orderId}/delivery`);
+    onClose();
+    // The member can leave the shop before the server answers.
+    if (navigation.isFocused()) openForm();
+    else showMessage(t('orders.messages.awaitingAddress'), { label: t('orders.addAddress'), onPress: openForm });
+  }
 
   function handlePurchase({ pet, orderId }) {
     if (pet) setReaction(createReaction(pet, item));
-    if (orderId) {
-      onClose();
-      router.push(`/orders/${orderId}/delivery`);
-    }
+    if (orderId) requestDelivery(orderId);
   }
 
   return (

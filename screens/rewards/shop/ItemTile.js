@@ -17,8 +17,9 @@ function ItemStatus({ item }) {
   const { themeId } = useSelector(selectUser);
   const unavailableCode = getUnavailableCode(item);
   if (item.themeId === themeId) return <Badge tone="accent" icon="checkmark" label={t('themes.inUse')} />;
-  if (unavailableCode)
+  if (unavailableCode) {
     return <Badge tone={item.isOwned ? 'green' : 'neutral'} label={t(`unavailable.${unavailableCode}`)} />;
+  }
   return (
     <>
       <CoinAmount amount={item.priceCoins} />

@@ -16,7 +16,7 @@ export function FeaturedTasks() {
       {({ tasks, titles }) => (
         <TaskGroup
           title={t('tasks.title')}
-          action={{ label: t('tasks.all'), onPress: () => router.push('/tasks') }}
+          action={{ label: t('tasks.all'), onPress: () => router.navigate('/tasks') }}
           tasks={rankTasks(tasks).slice(0, FEATURED_TASK_COUNT)}
           titles={titles}
         />

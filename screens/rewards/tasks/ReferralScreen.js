@@ -10,6 +10,7 @@ import { FormField } from '../../../components/FormField.js';
 import { ListGroup } from '../../../components/ListGroup.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
+import { CODE_INPUT_PROPS } from '../../../constants/keyboard.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
 import { referralSchema } from '../../../domain/rewards/referrals.js';
@@ -79,9 +80,7 @@ function RedeemForm({ bonusCoins }) {
         name="code"
         label={t('referral.friendCode')}
         hint={t('referral.hint', { coins: bonusCoins })}
-        isMonospace
-        autoCapitalize="characters"
-        keyboardType="ascii-capable"
+        {...CODE_INPUT_PROPS}
         returnKeyType="done"
         onSubmitEditing={submit}
       />

@@ -16,6 +16,7 @@ import { CoinAmount } from '../coins/CoinAmount.js';
 import { useLocalizer } from '../useLocalizer.js';
 import { TaskSheet } from './TaskSheet.js';
 
+const NO_BREAK_SPACE = '\u00A0';
 const KIND_STYLES = {
   invoice: { icon: 'scan-outline', tone: 'green' },
   referral: { icon: 'people-outline', tone: 'blue' },
@@ -44,12 +45,10 @@ function TaskLabels({ task: { kind, title, state, progress, target } }) {
       : `${formatNumber(progress)}/${formatNumber(target)}`;
   return (
     <View style={styles.labels}>
-      <View style={styles.heading}>
-        <Text>{localize(title)}</Text>
-        <Text variant="footnote" color="secondary">
-          {progressText}
-        </Text>
-      </View>
+      <Text style={styles.heading}>
+        {localize(title)}
+        <Text variant="footnote" color="secondary">{`${NO_BREAK_SPACE}${progressText}`}</Text>
+      </Text>
       <ProgressBar progress={progress / target} label={t('tasks.progress')} />
     </View>
   );
@@ -71,7 +70,7 @@ export function TaskRow({ task, titles }) {
         )}
         {state === 'claimed' && <Icon name="checkmark-circle" size={22} color="outline" />}
       </Touchable>
-      {state === 'done' && <ClaimButton coins={rewardCoins} claim={claimTask(id)} style={styles.claimButton} />}
+      {state === 'done' && <ClaimButton coins={rewardCoins} claimThunk={claimTask(id)} style={styles.claimButton} />}
       {isSheetOpen && <TaskSheet task={task} titles={titles} onClose={() => setIsSheetOpen(false)} />}
     </Row>
   );
@@ -88,7 +87,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1, gap: 2 },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6, marginBottom: 2 },
+  heading: { marginBottom: 2 },
   reward: { alignItems: 'flex-end', minWidth: 52 },
   claimButton: { marginLeft: -SPACING.sm, marginRight: SPACING.md },
 });

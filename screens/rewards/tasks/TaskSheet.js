@@ -1,13 +1,15 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner.js';
 import { BottomSheet } from '../../../components/BottomSheet.js';
 import { Button } from '../../../components/Button.js';
 import { DetailRow } from '../../../components/DetailRow.js';
 import { ListGroup } from '../../../components/ListGroup.js';
+import { openRoute } from '../../../components/navigation.js';
 import { Text } from '../../../components/Text.js';
 import { ELIGIBILITY_LIMITS } from '../../../domain/rewards/eligibility.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
+import { claimTask } from '../../../store/rewards/thunks.js';
+import { ClaimButton } from '../coins/ClaimButton.js';
 import { useLocalizer } from '../useLocalizer.js';
 
 const ROUTES_BY_ACTIVITY = {
@@ -27,10 +29,7 @@ export function TaskSheet({ task, titles, onClose }) {
 
   function openActivity() {
     onClose();
-    const route = ROUTES_BY_ACTIVITY[activity];
-    // A tab is below this screen in the stack: pushing it would mount a second set of tabs.
-    if (['/scan', '/barcode'].includes(route) && router.canDismiss()) router.dismissTo(route);
-    else router.navigate(route);
+    openRoute(ROUTES_BY_ACTIVITY[activity]);
   }
 
   return (
@@ -52,7 +51,7 @@ export function TaskSheet({ task, titles, onClose }) {
         {task.kind === 'community' && (
           <DetailRow label={t('tasks.contribution')} value={formatNumber(task.contribution)} />
         )}
-        <DetailRow label={t('tasks.reward')} value={t('coins.amount', { coins: formatNumber(task.rewardCoins) })} />
+        <DetailRow label={t('tasks.reward')} value={t('coins.amount', { count: task.rewardCoins })} />
         {rewardTitle && <DetailRow label={t('tasks.rewardTitle')} value={localize(rewardTitle.name)} />}
         {task.endDate && <DetailRow label={t('tasks.deadline')} value={formatMonthDay(task.endDate)} />}
         {task.recurrence !== 'once' && <DetailRow label={t('tasks.repeats')} value={t(`tasks.${task.recurrence}`)} />}
@@ -61,6 +60,8 @@ export function TaskSheet({ task, titles, onClose }) {
         {t(`tasks.rules.${task.kind}`, ELIGIBILITY_LIMITS)}
       </Text>
       {task.state === 'open' && <Button label={t(`tasks.actions.${activity}`)} onPress={openActivity} />}
+      {task.state === 'done' && <ClaimButton isFullWidth coins={task.rewardCoins} claimThunk={claimTask(task.id)} />}
+      {task.state === 'claimed' && <Button isDisabled icon="checkmark" label={t('tasks.states.claimed')} />}
     </BottomSheet>
   );
 }

@@ -23,7 +23,7 @@ export function TitleBadge() {
     <Touchable
       aria-label={t('titles.badgeLabel', { name })}
       hitSlop={SPACING.md}
-      onPress={() => router.push('/titles')}
+      onPress={() => router.navigate('/titles')}
       style={styles.badge}
     >
       <Badge tone="purple" label={name} />

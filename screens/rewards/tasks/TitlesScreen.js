@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,6 +13,7 @@ import { selectUser } from '../../../store/session/slice.js';
 import { RewardsPage } from '../RewardsPage.js';
 import { useLocalizer } from '../useLocalizer.js';
 import { useServerAction } from '../useServerAction.js';
+import { TaskSheet } from './TaskSheet.js';
 
 function TitleOption({ titleId, ...rowProps }) {
   const { runAction, isRunning, isOffline } = useServerAction();
@@ -36,16 +38,29 @@ function TitleOption({ titleId, ...rowProps }) {
   );
 }
 
+/** A title that is not earned yet. It opens the `task` that awards it, if the member has one. */
+function LockedTitleRow({ name, task, titles }) {
+  const localize = useLocalizer();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon="lock-closed-outline"
+        tone="neutral"
+        title={localize(name)}
+        subtitle={task && localize(task.title)}
+        onPress={task && (() => setIsSheetOpen(true))}
+      />
+      {isSheetOpen && task && <TaskSheet task={task} titles={titles} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
 function TitleList({ titles, tasks }) {
   const { t } = useTranslation('rewards');
   const localize = useLocalizer();
   const user = useSelector(selectUser);
   const [earnedTitles, lockedTitles] = partition(titles, ({ id }) => user.titles.includes(id));
-
-  function getRequirement(titleId) {
-    const task = tasks.find(({ rewardTitle }) => rewardTitle === titleId);
-    return task && localize(task.title);
-  }
 
   return (
     <>
@@ -59,12 +74,11 @@ function TitleList({ titles, tasks }) {
       {lockedTitles.length > 0 && <SectionHeader title={t('titles.locked')} />}
       <ListGroup>
         {lockedTitles.map(({ id, name }) => (
-          <ListRow
+          <LockedTitleRow
             key={id}
-            icon="lock-closed-outline"
-            tone="neutral"
-            title={localize(name)}
-            subtitle={getRequirement(id)}
+            name={name}
+            task={tasks.find(({ rewardTitle }) => rewardTitle === id)}
+            titles={titles}
           />
         ))}
       </ListGroup>
