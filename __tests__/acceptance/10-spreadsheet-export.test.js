@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { XLSX_MIME_TYPE } from '../../domain/media.js';
-import { createApiClient } from '../../services/api/client.js';
 import { pressButton, pressByRole } from '../support/interactions.js';
 import { readWorkbookRows } from '../support/readWorkbook.js';
-import { renderApp } from '../support/renderApp.js';
+import { renderRewards } from '../support/renderRewards.js';
 import { setUpServer } from '../support/setUpServer.js';
 import { buildInvoices, buildItem } from '../support/spendingFixtures.js';
 
@@ -17,13 +15,8 @@ const invoices = buildInvoices([
   { date: '2025-10-06', items: [buildItem('電影票', 100)] },
 ]);
 
-async function openExportAsOwner() {
-  const session = await server.registerMember();
-  const api = createApiClient({ baseUrl: server.url });
-  const headers = { Authorization: `Bearer ${session.token}`, 'Idempotency-Key': randomUUID() };
-  await api.post('/dev/coins', { amount: 300 }, { headers });
-  await api.post('/shop/buy', { itemId: 'export-service' }, { headers });
-  return renderApp({ route: '/export', server, session, invoices });
+function openExportAsOwner() {
+  return renderRewards(server, { route: '/export', coins: 200, ownedItemIds: ['export-service'], invoices });
 }
 
 async function exportItemNames(sharing) {
@@ -50,6 +43,14 @@ test('a range exports each of its months, oldest first', async () => {
   await pressByRole('radio', /^Sep 2025/);
 
   expect(await exportItemNames(sharing)).toEqual(['鮮乳', '雞蛋', '拿鐵', '電影票']);
+});
+
+test('the preview shows the first rows of the chosen months', async () => {
+  await openExportAsOwner();
+
+  await pressByRole('tab', 'Range');
+
+  expect(await screen.findByText('口罩', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
 test('the file is uploaded to /media', async () => {
@@ -86,7 +87,7 @@ test('progress is shown until the file is written', async () => {
 });
 
 test('a member without the service is led to the shop', async () => {
-  await renderApp({ route: '/export', server, session: await server.registerMember(), invoices });
+  await renderRewards(server, { route: '/export', invoices });
 
   expect(await screen.findByRole('button', { name: 'Get it in the shop' })).toBeOnTheScreen();
   expect(screen.queryByText('Export and share')).toBeNull();

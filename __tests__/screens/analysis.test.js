@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
+import mapShapes from '../../assets/mapShapes.generated.json';
 import { pressButton } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
 import { buildInvoices, buildItem, OFFLINE_SESSION } from '../support/spendingFixtures.js';
@@ -23,12 +24,25 @@ async function findListedStores() {
   return rows.map((row) => within(row).getAllByText(/./)[0].props.children);
 }
 
+async function tapAt(element, locationX, locationY) {
+  await fireEventAsync(element, 'pressIn', { nativeEvent: { locationX, locationY } });
+  await fireEventAsync.press(element);
+}
+
+async function tapDistrict(districtCode) {
+  const map = await screen.findByRole('img', { name: /^Nationwide/ });
+  const scale = 0.5;
+  await fireEventAsync(map, 'layout', { nativeEvent: { layout: { width: mapShapes.nation.width * scale } } });
+  const { x, y } = mapShapes.nation.districts.find(({ code }) => code === districtCode);
+  await tapAt(map, x * scale, y * scale);
+}
+
 describe('Analysis', () => {
   test('opens on the newest month, with its total and its change', async () => {
     await openScreen('/analysis');
 
     expect(await screen.findByText('NT$400')).toBeOnTheScreen();
-    expect(await screen.findByText('20% less than prior month')).toBeOnTheScreen();
+    expect(await screen.findByText('20% less than Sep')).toBeOnTheScreen();
   });
 
   test("shows a year's total", async () => {
@@ -52,12 +66,29 @@ describe('Analysis', () => {
     expect(await findListedStores()).toEqual([expectedStore]);
   });
 
+  test.each([
+    ['top right', 100, '好鄰超市'],
+    ['top left', 20, '晨光咖啡'],
+  ])('lists the invoices of the slice at the %s', async (_description, locationX, expectedStore) => {
+    await openScreen('/analysis');
+
+    await tapAt(await screen.findByTestId('donut-chart', { includeHiddenElements: true }), locationX, 20);
+
+    expect(await findListedStores()).toEqual([expectedStore]);
+  });
+
   test.each(['A&B, 100% (台北)/#1?', '50%20 off+'])('lists the invoices of a store named %s', async (storeName) => {
     await openScreen('/analysis', { invoices: buildInvoices([{ storeName }]) });
 
     await fireEventAsync.press(await screen.findByText(storeName));
 
     expect(await findListedStores()).toEqual([storeName]);
+  });
+
+  test.each(['Aug 2025: NT$0', 'Tuesdays: NT$0'])('disables the bar "%s", which has no invoices', async (name) => {
+    await openScreen('/analysis');
+
+    expect(await screen.findByRole('button', { name })).toBeDisabled();
   });
 
   test("uses the member's own category for a store", async () => {
@@ -123,7 +154,7 @@ describe('Footprint Map', () => {
   test('shows the name and spending of a tapped district', async () => {
     await openScreen('/footprint');
 
-    await fireEventAsync.press(await screen.findByTestId(`district-${BANQIAO}`));
+    await tapDistrict(BANQIAO);
 
     expect(await screen.findByRole('button', { name: /^Banqiao District/ })).toHaveTextContent(/NT\$300/);
   });
@@ -154,7 +185,7 @@ describe('Footprint Map', () => {
 });
 
 test.each([
-  ['/analysis', 'See where your money goes'],
+  ['/analysis', 'Know your spending'],
   ['/footprint', 'Collect all 319 townships'],
   ['/export', 'Your invoices in a spreadsheet'],
 ])('%s tells a guest what it gives', async (route, expectedTitle) => {

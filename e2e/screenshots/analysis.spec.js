@@ -29,6 +29,9 @@ test('Analysis of a year of invoices', async ({ app, page, server }) => {
   await app.pressButton(/^Supermarket/);
   await app.capture('analysis/invoices');
   await app.pressButton('Back');
+  await app.pressButton('All categories');
+  await app.capture('analysis/categories');
+  await app.pressButton('Back');
   await app.pressButton('All items');
   await app.capture('analysis/items');
   await app.pressButton(/鮮乳/);
@@ -41,6 +44,8 @@ test('Analysis of a year of invoices', async ({ app, page, server }) => {
   await app.capture('analysis/outlier');
   await scrollToHeading(page, /^You spend most/);
   await app.capture('analysis/outlier-stores');
+  await app.pressButton(/^遠航/);
+  await app.capture('analysis/outlier-invoices');
 });
 
 test('Analysis and the map when storage fails or is slow', async ({ app, page, server }) => {

@@ -4,7 +4,8 @@ import { getTaipeiDate } from '../../domain/dates.js';
 import { COUNTIES } from '../../domain/districts/districts.js';
 import { test } from '../support/fixtures.js';
 
-const invoices = buildDemoInvoices(getTaipeiDate(Date.now()));
+const TODAY = getTaipeiDate(Date.now());
+const invoices = buildDemoInvoices(TODAY);
 
 test('Footprint Map states', async ({ app, page, server }) => {
   await app.open('/footprint');
@@ -15,13 +16,20 @@ test('Footprint Map states', async ({ app, page, server }) => {
   await app.dispatch('seedDevice', { invoices });
   await app.waitForText('Not on the map');
   await app.capture('footprint/nation');
-  await page.getByTestId('district-10008020').click();
+  await page.getByTestId('district-10008020').click({ force: true });
   await app.capture('footprint/selected');
   await page.getByText(/^Boundaries/).scrollIntoViewIfNeeded();
   await app.capture('footprint/notes');
   await app.pressButton(/^Puli/);
   await app.waitForText('埔里店');
   await app.capture('footprint/district');
+
+  const outlier = { number: 'ZZ20000002', date: TODAY, amount: 9_999_999, source: 'qr', districtCode: '63000050' };
+  await app.dispatch('seedDevice', { invoices: [outlier] });
+  await app.pressButton('Back');
+  await app.pressButton('Taipei City');
+  await app.waitForText(/NT\$10,0\d\d,/);
+  await app.capture('footprint/outlier');
 });
 
 test('Footprint Map of each county', async ({ app, server }) => {

@@ -93,7 +93,7 @@ export function AnalysisScreen() {
   const dispatch = useDispatch();
   const hasInvoices = Object.keys(useMonthSummaries()).length > 0;
   const mapButton = (
-    <IconButton icon="map-outline" label={t('footprint:title')} onPress={() => router.push('/footprint')} />
+    <IconButton icon="map-outline" label={t('footprint:title')} onPress={() => router.navigate('/footprint')} />
   );
 
   return (

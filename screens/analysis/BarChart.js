@@ -16,12 +16,12 @@ const EMPTY_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.8;
 
 function Bar({ bar, ratio, isTruncated, centerX, barWidth, chartWidth, chartHeight }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { formatNumber } = useFormatters();
   const height = ratio > 0 ? Math.max(ratio * (chartHeight - VALUE_HEIGHT), MIN_BAR_HEIGHT) : EMPTY_BAR_HEIGHT;
   const left = centerX - barWidth / 2;
   const top = chartHeight - height;
-  const fill = bar.isHighlighted ? colors.accent : colors.accentTint;
+  const mutedOpacity = isDark ? 0.42 : 0.22;
   const valueText = formatNumber(Math.round(bar.value));
   const valueRadius = (valueText.length * VALUE_CHARACTER_WIDTH) / 2;
 
@@ -33,7 +33,8 @@ function Bar({ bar, ratio, isTruncated, centerX, barWidth, chartWidth, chartHeig
         width={barWidth}
         height={height}
         rx={Math.min(RADII.badge, barWidth / 3, height / 2)}
-        fill={ratio > 0 ? fill : colors.border}
+        fill={ratio > 0 ? colors.accent : colors.border}
+        fillOpacity={ratio > 0 && !bar.isHighlighted ? mutedOpacity : 1}
       />
       {isTruncated && <Path d={`M${left - 1} ${top + 20}l${barWidth + 2} -8`} stroke={colors.card} strokeWidth={4} />}
       {ratio > 0 && (bar.isHighlighted || isTruncated) && (
@@ -53,7 +54,7 @@ function Bar({ bar, ratio, isTruncated, centerX, barWidth, chartWidth, chartHeig
   );
 }
 
-/** Each bar is `{ key, label, description, value, isHighlighted, onPress }`; screen readers read `description`. */
+/** Each bar is `{ key, label, description, value, isHighlighted, isDisabled, onPress }`. `description` is spoken. */
 export function BarChart({ bars, height }) {
   const { colors } = useTheme();
   const [width, onLayout] = useLayoutWidth();
@@ -77,11 +78,12 @@ export function BarChart({ bars, height }) {
           ))}
         </Svg>
       </View>
-      {bars.map(({ key, label, description, isHighlighted, onPress }) => (
+      {bars.map(({ key, label, description, isHighlighted, isDisabled, onPress }) => (
         <Pressable
           key={key}
           role="button"
           aria-label={description}
+          disabled={isDisabled}
           onPress={onPress}
           style={({ pressed }) => [
             styles.column,

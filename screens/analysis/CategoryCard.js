@@ -14,17 +14,17 @@ import { useLayoutWidth } from '../../hooks/useLayoutWidth.js';
 import { DonutChart } from './DonutChart.js';
 import { openInvoices } from './navigation.js';
 
-const SPARE_TONES = ['teal', 'pink', 'purple', 'blue', 'green'];
+const FALLBACK_TONES = ['teal', 'pink', 'purple', 'blue', 'green'];
 const MIN_DONUT_SIZE = 120;
 const MAX_DONUT_SIZE = 160;
 // A legend that would be narrower moves below the chart.
 const MIN_LEGEND_WIDTH = 150;
 
-/** Gives each slice its category's tone, or a spare one when a larger slice has taken that. */
+/** Gives each slice its category's tone, or a fallback when a larger slice already uses it. */
 function assignTones(slices) {
   const tones = slices.map(({ category }) => CATEGORY_STYLES[category].tone);
   for (const [index, tone] of tones.entries()) {
-    if (tones.indexOf(tone) < index) tones[index] = SPARE_TONES.find((spareTone) => !tones.includes(spareTone));
+    if (tones.indexOf(tone) < index) tones[index] = FALLBACK_TONES.find((fallback) => !tones.includes(fallback));
   }
   return tones;
 }

@@ -1,6 +1,7 @@
 import { arc, pie } from 'd3-shape';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { TapArea } from '../../components/TapArea.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 
 const THICKNESS = 20;
@@ -20,19 +21,27 @@ export function DonutChart({ slices, size, children }) {
     .innerRadius(radius - THICKNESS)
     .outerRadius(radius)
     .cornerRadius(2);
+  const layouts = layOutSlices(slices);
+
+  function openSliceAt({ x, y }) {
+    const isInCenter = Math.hypot(x - radius, y - radius) < radius / 2;
+    // Slice angles run clockwise from the top.
+    const angle = Math.PI - Math.atan2(x - radius, y - radius);
+    if (!isInCenter) layouts.find(({ endAngle }) => angle <= endAngle)?.data.onPress();
+  }
 
   return (
     <View>
-      <View aria-hidden>
+      <TapArea aria-hidden testID="donut-chart" onTap={openSliceAt}>
         <Svg width={size} height={size} viewBox={`${-radius} ${-radius} ${size} ${size}`}>
           {slices.length === 0 && (
             <Circle r={radius - THICKNESS / 2} fill="none" stroke={colors.inset} strokeWidth={THICKNESS} />
           )}
-          {layOutSlices(slices).map((layout) => (
-            <Path key={layout.data.key} d={drawArc(layout)} fill={layout.data.color} onPress={layout.data.onPress} />
+          {layouts.map((layout) => (
+            <Path key={layout.data.key} d={drawArc(layout)} fill={layout.data.color} />
           ))}
         </Svg>
-      </View>
+      </TapArea>
       <View accessible style={[StyleSheet.absoluteFill, styles.center]}>
         {children}
       </View>

@@ -24,6 +24,7 @@ export function MonthChart({ range }) {
     description: t('barDescription', { name: formatMonth(monthKey), amount: formatMoney(getTotal(monthKey)) }),
     value: getTotal(monthKey),
     isHighlighted: monthKey === highlightedMonthKey,
+    isDisabled: !monthSummaries[monthKey],
     onPress: () => openInvoices({ range: monthKey }),
   }));
   return bars.some(({ value }) => value > 0) && <BarChart bars={bars} height={108} />;

@@ -7,6 +7,8 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { openInvoices, openItem } from './navigation.js';
 import { useStoreDescriber } from './useStoreDescriber.js';
 
+const HIGHLIGHTED_RANK_COUNT = 3;
+
 function RankingRow({ entry: { count, total, foreignTotals = {} }, ...rowProps }) {
   const { t } = useTranslation('analysis');
   const { formatMoney } = useFormatters();
@@ -14,7 +16,7 @@ function RankingRow({ entry: { count, total, foreignTotals = {} }, ...rowProps }
   return (
     <ListRow
       subtitle={[t('purchaseCount', { count }), ...foreignAmounts].join(' · ')}
-      lineCount={1}
+      lineCount={2}
       hasChevron={false}
       trailing={
         <Text weight="600" isNumeric>
@@ -53,7 +55,13 @@ function StoreRow({ range, entry }) {
 
 function ItemRow({ range, entry, index }) {
   const rank = (
-    <Text weight="700" align="center" color={index < 3 ? 'accentText' : 'secondary'} isNumeric style={styles.rank}>
+    <Text
+      weight="700"
+      align="center"
+      color={index < HIGHLIGHTED_RANK_COUNT ? 'accentText' : 'secondary'}
+      isNumeric
+      style={styles.rank}
+    >
       {index + 1}
     </Text>
   );

@@ -19,13 +19,15 @@ export function WeekdayCard({ range, weekdays }) {
   const openWeekday = (groupKey) => openInvoices({ range, dimension: 'weekday', groupKey });
 
   const bars = WEEKDAY_KEYS_FROM_MONDAY.map((key) => {
-    const total = weekdays.find((weekday) => weekday.key === key)?.total ?? 0;
+    const weekday = weekdays.find((candidate) => candidate.key === key);
+    const total = weekday?.total ?? 0;
     return {
       key,
       label: t(`shortWeekdays.${key}`),
       description: t('barDescription', { name: t(`weekdays.${key}`), amount: formatMoney(total) }),
       value: total,
       isHighlighted: key === topWeekday?.key,
+      isDisabled: !weekday,
       onPress: () => openWeekday(key),
     };
   });

@@ -26,14 +26,14 @@ export function useKeyParam() {
 
 /** Lists the invoices of `range`. With `dimension`, only those of `groupKey`; categories are joined with commas. */
 export function openInvoices({ groupKey = '', ...params }) {
-  router.push({ pathname: '/analysis/invoices', params: { ...params, encodedKey: encodeKey(groupKey) } });
+  router.navigate({ pathname: '/analysis/invoices', params: { ...params, encodedKey: encodeKey(groupKey) } });
 }
 
 /** `subject` is `categories`, `stores` or `items`. */
 export function openRanking(range, subject) {
-  router.push({ pathname: '/analysis/ranking', params: { range, subject } });
+  router.navigate({ pathname: '/analysis/ranking', params: { range, subject } });
 }
 
 export function openItem(range, itemKey) {
-  router.push({ pathname: '/analysis/item', params: { range, encodedKey: encodeKey(itemKey) } });
+  router.navigate({ pathname: '/analysis/item', params: { range, encodedKey: encodeKey(itemKey) } });
 }

@@ -10,9 +10,11 @@ import { SpendingTotal } from '../../components/SpendingTotal.js';
 import { Text } from '../../components/Text.js';
 import { summarizeMonths } from '../../domain/analysis/ranges.js';
 import { addMonths } from '../../domain/dates.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { ExportedFile, ExportProgress } from './ExportStatus.js';
 import { MonthRangeFields } from './MonthRangeFields.js';
 import { useExport } from './useExport.js';
+import { WorkbookPreview } from './WorkbookPreview.js';
 
 /** The newest month, which becomes the last twelve months when the user switches to a range. */
 function getDefaultSelection(allMonthKeys) {
@@ -30,6 +32,9 @@ export function ExportForm({ monthSummaries }) {
   const start = selection.mode === 'range' ? selection.start : selection.end;
   const monthKeys = allMonthKeys.filter((monthKey) => monthKey >= start && monthKey <= selection.end);
 
+  // A small export finishes between the two taps of a double tap.
+  const startExport = useDoubleTapGuard(() => exportMonths(monthKeys));
+
   const footer = (
     <>
       {step && <ExportProgress step={step} />}
@@ -39,7 +44,7 @@ export function ExportForm({ monthSummaries }) {
         icon="download-outline"
         isLoading={step !== null}
         isDisabled={monthKeys.length === 0}
-        onPress={() => exportMonths(monthKeys)}
+        onPress={startExport}
       />
     </>
   );
@@ -52,6 +57,7 @@ export function ExportForm({ monthSummaries }) {
       <Card>
         <CardHeading icon="grid-outline" tone="green" title={t('format.title')} subtitle={t('format.subtitle')} />
         <SpendingTotal summary={summarizeMonths(monthKeys, monthSummaries)} />
+        <WorkbookPreview monthKey={start} />
         <Text variant="footnote" color="secondary">
           {t('format.contents')}
         </Text>

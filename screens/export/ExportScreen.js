@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { DataBanners } from '../../components/DataBanners.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { MemberGate } from '../../components/MemberGate.js';
 import { NoInvoicesState } from '../../components/NoInvoicesState.js';
@@ -17,6 +18,7 @@ function MemberExport() {
 
   return (
     <Screen title={t('title')}>
+      <DataBanners />
       <QueryContent query={ownership}>
         {(isOwned) =>
           isOwned ? (
@@ -26,7 +28,7 @@ function MemberExport() {
               illustration={{ icon: 'lock-closed' }}
               title={t('locked.title')}
               message={t('locked.message')}
-              action={{ label: t('locked.action'), onPress: () => router.push('/shop?kind=exportService') }}
+              action={{ label: t('locked.action'), onPress: () => router.navigate('/shop?kind=exportService') }}
             />
           )
         }

@@ -29,7 +29,7 @@ export function DistrictRow({ district, visits, hasCounty }) {
           </Text>
         )
       }
-      onPress={visits && (() => router.push(`/footprint/${district.code}`))}
+      onPress={visits && (() => router.navigate(`/footprint/${district.code}`))}
     />
   );
 }

@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { ListGroup } from '../../components/ListGroup.js';
+import { openRoute } from '../../components/navigation.js';
 import { PullToRefresh } from '../../components/PullToRefresh.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
+import { Text } from '../../components/Text.js';
 import { GUTTER, SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { DISTRICTS_BY_CODE } from '../../domain/districts/districts.js';
@@ -18,7 +19,7 @@ import { DistrictList } from './DistrictList.js';
 import { DistrictRow } from './DistrictRow.js';
 import { FootprintGate } from './FootprintGate.js';
 import { MapCard } from './MapCard.js';
-import { MapNotes } from './MapNotes.js';
+import { OffMapCounts } from './OffMapCounts.js';
 import { RegionChips } from './RegionChips.js';
 import { ShareMapButton } from './ShareMapButton.js';
 import { useFootprint } from './useFootprint.js';
@@ -31,7 +32,6 @@ function FootprintMaps({ footprint }) {
   const imageRef = useRef(null);
   const [countyCode, setCountyCode] = useState(null);
   const [districtCode, setDistrictCode] = useState(null);
-  const toggleDistrict = useCallback((code) => setDistrictCode((current) => (current === code ? null : code)), []);
   const { visitsByDistrict } = footprint;
 
   function selectCounty(code) {
@@ -49,7 +49,7 @@ function FootprintMaps({ footprint }) {
     <Banner
       icon="footsteps-outline"
       message={t('empty')}
-      action={{ label: t('common:tabs.scan'), onPress: () => router.dismissTo('/scan') }}
+      action={{ label: t('common:tabs.scan'), onPress: () => openRoute('/scan') }}
     />
   );
 
@@ -67,16 +67,23 @@ function FootprintMaps({ footprint }) {
             countyCode={countyCode}
             visitsByDistrict={visitsByDistrict}
             selectedCode={districtCode}
-            onSelect={toggleDistrict}
+            onSelect={setDistrictCode}
           />
         </View>
         <View style={styles.lists}>
           {countyCode ? (
             <DistrictList countyCode={countyCode} visitsByDistrict={visitsByDistrict} />
           ) : (
-            <CountyList visitsByDistrict={visitsByDistrict} onSelect={selectCounty} />
+            <>
+              <CountyList visitsByDistrict={visitsByDistrict} onSelect={selectCounty} />
+              <OffMapCounts footprint={footprint} />
+            </>
           )}
-          <MapNotes footprint={footprint} />
+          {['countingNote', 'credit'].map((key) => (
+            <Text key={key} variant="caption" color="secondary" style={styles.note}>
+              {t(key)}
+            </Text>
+          ))}
         </View>
       </ScrollView>
     </Screen>
@@ -105,4 +112,5 @@ export function FootprintScreen() {
 const styles = StyleSheet.create({
   image: { paddingHorizontal: GUTTER, paddingVertical: SPACING.md },
   lists: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
+  note: { paddingHorizontal: SPACING.xs },
 });

@@ -4,39 +4,46 @@ import { FONT_FAMILY } from '../../constants/typography.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { COUNTIES_BY_CODE, DISTRICTS_BY_CODE } from '../../domain/districts/districts.js';
 import { layOutLabels } from './layOutLabels.js';
+import { getShade, SHADES } from './shades.js';
 import { useRegionNames } from './useRegionNames.js';
 
-// A smaller district would be hidden by its name.
-const MIN_LABELLED_RADIUS_EM = 1.15;
+// A smaller district would be hidden by its name. A visited one shows its shade around the name.
+const MIN_LABELLED_RADIUS_EM = { unvisited: 1.15, visited: 0.8 };
+
+/** Returns the `{ fill, outline }` of a name. On the stronger shades it is reversed out of the shade's colour. */
+function getLabelColors(theme, visitCount) {
+  const { colors } = theme;
+  if (visitCount >= SHADES[1].minVisitCount) return { fill: colors.card, outline: getShade(theme, visitCount).color };
+  return { fill: visitCount > 0 ? colors.text : colors.secondary, outline: colors.card };
+}
 
 /** Names as many districts as fit, the most visited first. A small island's name is in the sea beside it. */
 export function DistrictLabels({ map, visitsByDistrict, fontSize }) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const { getShortName } = useRegionNames();
-  const shapes = orderBy(map.districts, [({ code }) => visitsByDistrict[code]?.count ?? 0], ['desc']);
-  const candidates = shapes.flatMap(({ code, x, y, radius, isIsland }) => {
-    const label = { code, x, y, text: getShortName(DISTRICTS_BY_CODE[code]) };
-    if (radius >= MIN_LABELLED_RADIUS_EM * fontSize) return [label];
+  const countVisits = ({ code }) => visitsByDistrict[code]?.count ?? 0;
+
+  const candidates = orderBy(map.districts, [countVisits], ['desc']).flatMap((shape) => {
+    const { code, x, y, radius, isIsland } = shape;
+    const visitCount = countVisits(shape);
+    const label = { code, x, y, text: getShortName(DISTRICTS_BY_CODE[code]), ...getLabelColors(theme, visitCount) };
+    if (radius >= MIN_LABELLED_RADIUS_EM[visitCount > 0 ? 'visited' : 'unvisited'] * fontSize) return [label];
     const offset = radius + fontSize;
     return isIsland ? [{ ...label, y: y + offset + fontSize < map.height ? y + offset : y - offset }] : [];
   });
   const labels = layOutLabels(candidates, { fontSize, mapWidth: map.width });
 
-  function renderLabels(getFill) {
-    return labels.map(({ code, x, y, text }) => (
-      <SvgText key={code} x={x} y={y + fontSize / 3} fill={getFill(code)}>
-        {text}
-      </SvgText>
-    ));
-  }
-
-  // The first copy is an outline that keeps the text legible on every shade.
+  // The first copy of a name is an outline that keeps it legible across borders.
   return (
-    <G fontFamily={FONT_FAMILY} fontSize={fontSize} fontWeight="500" textAnchor="middle">
-      <G stroke={colors.card} strokeWidth={fontSize / 4} strokeLinejoin="round" strokeOpacity={0.85}>
-        {renderLabels(() => colors.card)}
-      </G>
-      {renderLabels((code) => (visitsByDistrict[code] ? colors.text : colors.secondary))}
+    <G fontFamily={FONT_FAMILY} fontSize={fontSize} fontWeight="500" textAnchor="middle" strokeLinejoin="round">
+      {labels.map(({ code, x, y, text, fill, outline }) => (
+        <G key={code} transform={`translate(${x} ${y + fontSize / 3})`}>
+          <SvgText fill={outline} stroke={outline} strokeWidth={fontSize / 4} strokeOpacity={0.85}>
+            {text}
+          </SvgText>
+          <SvgText fill={fill}>{text}</SvgText>
+        </G>
+      ))}
     </G>
   );
 }

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '../../components/Chip.js';
 import { GUTTER, SPACING } from '../../constants/layout.js';
 import { COUNTIES } from '../../domain/districts/districts.js';
@@ -13,6 +14,7 @@ const SCROLL_INSET = 72;
 export function RegionChips({ countyCode, onChange }) {
   const { t } = useTranslation('footprint');
   const { getName } = useRegionNames();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
   const [offsetsByCode, setOffsetsByCode] = useState({});
   const selectedOffset = offsetsByCode[countyCode] ?? 0;
@@ -22,8 +24,8 @@ export function RegionChips({ countyCode, onChange }) {
   ];
 
   useEffect(() => {
-    scrollViewRef.current.scrollTo({ x: Math.max(selectedOffset - SCROLL_INSET, 0) });
-  }, [selectedOffset]);
+    scrollViewRef.current.scrollTo({ x: Math.max(selectedOffset - SCROLL_INSET, 0), animated: !isMotionReduced });
+  }, [selectedOffset, isMotionReduced]);
 
   function saveOffset(code, { x }) {
     setOffsetsByCode((offsets) => ({ ...offsets, [code]: x }));

@@ -1,6 +1,6 @@
 export const SHADES = [
-  { minVisitCount: 1, label: '1', opacity: 0.52 },
-  { minVisitCount: 2, label: '2–9', opacity: 0.76 },
+  { minVisitCount: 1, label: '1', opacity: 0.55 },
+  { minVisitCount: 2, label: '2–9', opacity: 0.78 },
   { minVisitCount: 10, label: '10+', opacity: 1 },
 ];
 

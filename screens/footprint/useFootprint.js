@@ -24,5 +24,10 @@ export function useFootprint() {
     };
   }, [dispatch, monthSummaries, resolveSeller, retryCount]);
 
-  return { ...result, retry: () => setRetryCount(retryCount + 1) };
+  function retry() {
+    setResult({ status: 'loading' });
+    setRetryCount(retryCount + 1);
+  }
+
+  return { ...result, retry };
 }
