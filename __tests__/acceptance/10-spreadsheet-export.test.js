@@ -53,6 +53,16 @@ test('the preview shows the first rows of the chosen months', async () => {
   expect(await screen.findByText('口罩', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
+test('a month without invoices cannot be exported, and says so', async () => {
+  await openExportAsOwner();
+
+  await pressButton(/^Month/);
+  await pressByRole('radio', /^Nov 2025/);
+
+  expect(await screen.findByText(/nothing to export here/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
+});
+
 test('the file is uploaded to /media', async () => {
   const { api, sharing } = await openExportAsOwner();
   const acceptedUrls = [];

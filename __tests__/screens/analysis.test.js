@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import mapShapes from '../../assets/mapShapes.generated.json';
-import { pressButton } from '../support/interactions.js';
+import { pressButton, pressByRole } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
 import { buildInvoices, buildItem, OFFLINE_SESSION } from '../support/spendingFixtures.js';
 
@@ -43,6 +43,15 @@ describe('Analysis', () => {
 
     expect(await screen.findByText('NT$400')).toBeOnTheScreen();
     expect(await screen.findByText('20% less than Sep')).toBeOnTheScreen();
+  });
+
+  test('shows the month that is chosen in the sheet', async () => {
+    await openScreen('/analysis');
+
+    await pressButton('Oct 2025');
+    await pressByRole('radio', /^Sep 2025/);
+
+    expect(await screen.findByText('小島購物網')).toBeOnTheScreen();
   });
 
   test("shows a year's total", async () => {

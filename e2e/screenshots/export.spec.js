@@ -12,6 +12,9 @@ test('Export as its owner', async ({ app, page, server }) => {
   await app.open('/export', { session: await server.createDemoMember() });
   await app.waitForText('Export and share');
   await app.capture('export/month');
+  await app.pressButton(/^Month/);
+  await app.capture('export/month-sheet');
+  await app.pressButton('Close');
   await app.setIsOnline(false);
   await page.getByRole('tab', { name: 'Range' }).click();
   await app.pressButton('Export and share');
@@ -19,7 +22,9 @@ test('Export as its owner', async ({ app, page, server }) => {
   await app.capture('export/done-offline');
 
   await app.setIsOnline(true);
-  await page.evaluate(() => Object.assign(window.piaoji.services.files, { writeCacheFile: () => new Promise(() => {}) }));
+  await page.evaluate(() =>
+    Object.assign(window.piaoji.services.files, { writeCacheFile: () => new Promise(() => {}) }),
+  );
   await app.pressButton('Export and share');
   await app.waitForText(/^Creating/);
   await app.capture('export/progress');

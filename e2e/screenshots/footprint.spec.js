@@ -28,6 +28,7 @@ test('Footprint Map states', async ({ app, page, server }) => {
   await app.dispatch('seedDevice', { invoices: [outlier] });
   await app.pressButton('Back');
   await app.pressButton('Taipei City');
+  await page.getByTestId(`district-${outlier.districtCode}`).click({ force: true });
   await app.waitForText(/NT\$10,0\d\d,/);
   await app.capture('footprint/outlier');
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip.js';
+import { MonthSheet } from '../../components/MonthSheet.js';
 import { OptionSheet } from '../../components/OptionSheet.js';
 import { RangeStepper } from '../../components/RangeStepper.js';
 import { Row } from '../../components/Row.js';
@@ -22,6 +23,12 @@ export function RangePicker({ range, onChange }) {
     .reverse();
   const unit = isYearRange(range) ? 'year' : 'month';
   const ranges = unit === 'year' ? uniq(monthKeys.map(getYearRange)) : monthKeys;
+  const sheetProps = {
+    isVisible: isSheetOpen,
+    title: t(`${unit}.choose`),
+    onSelect: onChange,
+    onClose: () => setIsSheetOpen(false),
+  };
 
   function toggleYear() {
     if (unit === 'month') onChange(getYearRange(range));
@@ -42,15 +49,14 @@ export function RangePicker({ range, onChange }) {
         next={buildStep('next', 1, range >= ranges[0])}
       />
       <Chip label={t('wholeYear')} isSelected={unit === 'year'} onPress={toggleYear} />
-      {isSheetOpen && (
+      {unit === 'year' ? (
         <OptionSheet
-          isVisible
-          title={t(`${unit}.choose`)}
+          {...sheetProps}
           options={ranges.map((value) => ({ value, label: formatRange(value) }))}
           value={range}
-          onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
         />
+      ) : (
+        <MonthSheet {...sheetProps} monthKey={range} />
       )}
     </Row>
   );

@@ -16,7 +16,7 @@ function RankingRow({ entry: { count, total, foreignTotals = {} }, ...rowProps }
   return (
     <ListRow
       subtitle={[t('purchaseCount', { count }), ...foreignAmounts].join(' · ')}
-      lineCount={2}
+      lineCount={1}
       hasChevron={false}
       trailing={
         <Text weight="600" isNumeric>
@@ -65,7 +65,15 @@ function ItemRow({ range, entry, index }) {
       {index + 1}
     </Text>
   );
-  return <RankingRow entry={entry} title={entry.name} leading={rank} onPress={() => openItem(range, entry.key)} />;
+  return (
+    <RankingRow
+      entry={entry}
+      title={entry.name}
+      lineCount={2}
+      leading={rank}
+      onPress={() => openItem(range, entry.key)}
+    />
+  );
 }
 
 /** The row component for each list of an `analyzeSpending` result. Each takes `{ range, entry, index }`. */

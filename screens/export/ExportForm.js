@@ -57,9 +57,9 @@ export function ExportForm({ monthSummaries }) {
       <Card>
         <CardHeading icon="grid-outline" tone="green" title={t('format.title')} subtitle={t('format.subtitle')} />
         <SpendingTotal summary={summarizeMonths(monthKeys, monthSummaries)} />
-        <WorkbookPreview monthKey={start} />
+        {monthKeys.length > 0 && <WorkbookPreview monthKey={monthKeys[0]} />}
         <Text variant="footnote" color="secondary">
-          {t('format.contents')}
+          {t(monthKeys.length > 0 ? 'format.contents' : 'emptyRange')}
         </Text>
       </Card>
     </Screen>

@@ -2,38 +2,23 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ListGroup } from '../../components/ListGroup.js';
-import { OptionSheet } from '../../components/OptionSheet.js';
+import { MonthSheet } from '../../components/MonthSheet.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
-import { useMonthSummaries } from '../../hooks/useMonthSummaries.js';
 
 function MonthField({ label, value, onChange }) {
-  const { t } = useTranslation('passbook');
   const { formatMonth } = useFormatters();
-  const monthSummaries = useMonthSummaries();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function buildOption(monthKey) {
-    return {
-      value: monthKey,
-      label: formatMonth(monthKey),
-      subtitle: t('invoiceCount', { count: monthSummaries[monthKey].count }),
-    };
-  }
-
   return (
     <>
       <DetailRow label={label} value={formatMonth(value)} onPress={() => setIsSheetOpen(true)} />
-      {isSheetOpen && (
-        <OptionSheet
-          isVisible
-          title={label}
-          options={Object.keys(monthSummaries).sort().reverse().map(buildOption)}
-          value={value}
-          onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <MonthSheet
+        isVisible={isSheetOpen}
+        title={label}
+        monthKey={value}
+        onSelect={onChange}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

@@ -7,8 +7,8 @@ import { layOutLabels } from './layOutLabels.js';
 import { getShade, SHADES } from './shades.js';
 import { useRegionNames } from './useRegionNames.js';
 
-// A smaller district would be hidden by its name. A visited one shows its shade around the name.
-const MIN_LABELLED_RADIUS_EM = { unvisited: 1.15, visited: 0.8 };
+// A smaller district would be hidden by its name.
+const MIN_LABELLED_RADIUS_EM = 1.15;
 
 /** Returns the `{ fill, outline }` of a name. On the stronger shades it is reversed out of the shade's colour. */
 function getLabelColors(theme, visitCount) {
@@ -25,9 +25,9 @@ export function DistrictLabels({ map, visitsByDistrict, fontSize }) {
 
   const candidates = orderBy(map.districts, [countVisits], ['desc']).flatMap((shape) => {
     const { code, x, y, radius, isIsland } = shape;
-    const visitCount = countVisits(shape);
-    const label = { code, x, y, text: getShortName(DISTRICTS_BY_CODE[code]), ...getLabelColors(theme, visitCount) };
-    if (radius >= MIN_LABELLED_RADIUS_EM[visitCount > 0 ? 'visited' : 'unvisited'] * fontSize) return [label];
+    const text = getShortName(DISTRICTS_BY_CODE[code]);
+    const label = { code, x, y, text, ...getLabelColors(theme, countVisits(shape)) };
+    if (radius >= MIN_LABELLED_RADIUS_EM * fontSize) return [label];
     const offset = radius + fontSize;
     return isIsland ? [{ ...label, y: y + offset + fontSize < map.height ? y + offset : y - offset }] : [];
   });

@@ -15,7 +15,7 @@ export function layOutLabels(labels, { fontSize, mapWidth }) {
     const x = clamp(label.x, halfWidth, mapWidth - halfWidth);
     const hasOverlap = visibleLabels.some(
       (other) =>
-        Math.abs(other.x - x) < other.halfWidth + halfWidth + fontSize / 4 &&
+        Math.abs(other.x - x) < other.halfWidth + halfWidth + fontSize / 2 &&
         Math.abs(other.y - label.y) < fontSize * LINE_HEIGHT_EM,
     );
     if (!hasOverlap) visibleLabels.push({ ...label, x, halfWidth });

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow.js';
 import { Text } from '../../../components/Text.js';
-import { getTaipeiDate } from '../../../domain/dates.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useLocalizer } from '../useLocalizer.js';
 
@@ -18,9 +17,9 @@ const REASON_STYLES = {
 
 export function LedgerRow({ entry: { amount, reason, label, invoiceId, createdAt } }) {
   const { t } = useTranslation('rewards');
-  const { formatDate, formatNumber } = useFormatters();
+  const { formatTimestampDate, formatNumber } = useFormatters();
   const localize = useLocalizer();
-  const date = formatDate(getTaipeiDate(Date.parse(createdAt)));
+  const date = formatTimestampDate(createdAt);
   const isCredit = amount > 0;
   return (
     <ListRow

@@ -6,7 +6,6 @@ import { Card } from '../../../components/Card.js';
 import { Text } from '../../../components/Text.js';
 import { RADII, SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
-import { getTaipeiDate } from '../../../domain/dates.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useLocalizer } from '../useLocalizer.js';
 import { OfferArtwork } from './OfferArtwork.js';
@@ -15,10 +14,10 @@ import { useOfferReason } from './useOfferReason.js';
 export function OfferCard({ offer, style }) {
   const { t } = useTranslation('rewards');
   const { colors } = useTheme();
-  const { formatMonthDay } = useFormatters();
+  const { formatTimestampMonthDay } = useFormatters();
   const localize = useLocalizer();
   const reason = useOfferReason(offer);
-  const date = formatMonthDay(getTaipeiDate(Date.parse(offer.expiresAt)));
+  const date = formatTimestampMonthDay(offer.expiresAt);
 
   return (
     <Card onPress={() => router.navigate(`/offers/${offer.id}`)} style={[styles.card, style]}>

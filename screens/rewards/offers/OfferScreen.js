@@ -11,7 +11,6 @@ import { Text } from '../../../components/Text.js';
 import { FIXED_COLORS } from '../../../constants/colors.js';
 import { RADII, SPACING } from '../../../constants/layout.js';
 import { useServices } from '../../../contexts/ServicesContext.js';
-import { getTaipeiDate } from '../../../domain/dates.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useMaxBrightness } from '../../../hooks/useMaxBrightness.js';
 import { useToast } from '../../../hooks/useToast.js';
@@ -74,7 +73,7 @@ function OfferRedemption({ offer: { id, usedAt, code, url } }) {
 
 function OfferDetails({ offer }) {
   const { t } = useTranslation('rewards');
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTimestampDate } = useFormatters();
   const localize = useLocalizer();
   const reason = useOfferReason(offer);
   return (
@@ -95,10 +94,7 @@ function OfferDetails({ offer }) {
       </Card>
       <OfferRedemption offer={offer} />
       <ListGroup>
-        <ListRow
-          icon="time-outline"
-          title={t('offers.validUntil', { date: formatDate(getTaipeiDate(Date.parse(offer.expiresAt))) })}
-        />
+        <ListRow icon="time-outline" title={t('offers.validUntil', { date: formatTimestampDate(offer.expiresAt) })} />
         {offer.triggeredByInvoiceId && (
           <ListRow
             icon="receipt-outline"

@@ -9,7 +9,6 @@ import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { SPACING } from '../../../constants/layout.js';
 import { useTheme } from '../../../contexts/ThemeContext.js';
-import { getTaipeiDate } from '../../../domain/dates.js';
 import { OPEN_ORDER_STATUSES } from '../../../domain/rewards/orders.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { getOrders } from '../../../store/rewards/api.js';
@@ -34,7 +33,7 @@ function DeliveryAddress({ delivery: { recipientName, phone, postalCode, address
 
 function OrderCard({ order: { id, name, artwork, priceCoins, status, delivery, trackingNumber, createdAt } }) {
   const { t } = useTranslation('shop');
-  const { formatDate } = useFormatters();
+  const { formatTimestampDate } = useFormatters();
   const localize = useLocalizer();
   return (
     <Card>
@@ -44,7 +43,7 @@ function OrderCard({ order: { id, name, artwork, priceCoins, status, delivery, t
           <OrderStatusBadge status={status} />
           <Text variant="title">{localize(name)}</Text>
           <Text variant="caption" color="secondary">
-            {t('orders.reference', { id, date: formatDate(getTaipeiDate(Date.parse(createdAt))) })}
+            {t('orders.reference', { id, date: formatTimestampDate(createdAt) })}
           </Text>
         </View>
       </Row>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Banner } from '../../../components/Banner.js';
 import { ListGroup } from '../../../components/ListGroup.js';
@@ -8,6 +7,7 @@ import { OfflineBanner } from '../../../components/OfflineBanner.js';
 import { QueryContent } from '../../../components/QueryContent.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
 import { Skeleton } from '../../../components/Skeleton.js';
+import { Spinner } from '../../../components/Spinner.js';
 import { getUnavailableCode } from '../../../domain/rewards/shop.js';
 import { useCachedQuery } from '../../../hooks/useCachedQuery.js';
 import { getShop } from '../../../store/rewards/api.js';
@@ -26,7 +26,8 @@ function PetItemRow({ item, isPending, ...rowProps }) {
       leading={<ItemArtwork artwork={item.artwork} size={48} />}
       title={localize(item.name)}
       subtitle={t(`facts.${item.kind}`, { growth: item.growth })}
-      trailing={isPending ? <ActivityIndicator /> : <CoinAmount amount={item.priceCoins} />}
+      trailing={isPending ? <Spinner /> : <CoinAmount amount={item.priceCoins} />}
+      aria-busy={isPending}
       hasChevron={false}
       {...rowProps}
     />

@@ -9,7 +9,6 @@ import { OfflineBanner } from '../../../components/OfflineBanner.js';
 import { Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
 import { SPACING } from '../../../constants/layout.js';
-import { getTaipeiDate } from '../../../domain/dates.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useToast } from '../../../hooks/useToast.js';
 import { PetProgress } from '../pet/PetProgress.js';
@@ -21,18 +20,13 @@ import { ItemPreview } from './ItemPreview.js';
 
 function ItemFacts({ item: { kind, growth, stock, endsAt, isOwned } }) {
   const { t } = useTranslation('shop');
-  const { formatMonthDay } = useFormatters();
+  const { formatTimestampMonthDay } = useFormatters();
   return (
     <Row gap={SPACING.sm} aria-live="polite" style={styles.facts}>
       {isOwned && <Badge tone="green" icon="checkmark" label={t('unavailable.ALREADY_OWNED')} />}
       <Badge tone="accent" label={t(`facts.${kind}`, { growth })} />
       {stock > 0 && <Badge tone="orange" label={t('stockLeft', { stock })} />}
-      {endsAt && (
-        <Badge
-          tone="orange"
-          label={t('rewards:offers.until', { date: formatMonthDay(getTaipeiDate(Date.parse(endsAt))) })}
-        />
-      )}
+      {endsAt && <Badge tone="orange" label={t('rewards:offers.until', { date: formatTimestampMonthDay(endsAt) })} />}
     </Row>
   );
 }

@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon.js';
 import { ListGroup } from '../../../components/ListGroup.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { SectionHeader } from '../../../components/SectionHeader.js';
+import { Spinner } from '../../../components/Spinner.js';
 import { getTasks } from '../../../store/rewards/api.js';
 import { applyTitle } from '../../../store/rewards/thunks.js';
 import { selectUser } from '../../../store/session/slice.js';
@@ -29,9 +29,10 @@ function TitleOption({ titleId, ...rowProps }) {
     <ListRow
       role="radio"
       aria-checked={isSelected}
+      aria-busy={isRunning}
       hasChevron={false}
       isDisabled={isOffline}
-      trailing={isRunning ? <ActivityIndicator /> : indicator}
+      trailing={isRunning ? <Spinner /> : indicator}
       onPress={() => runAction(applyTitle(titleId))}
       {...rowProps}
     />
