@@ -1,5 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import { configureFonts, DefaultTheme, ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { DARK_COLORS, DARK_TONES, LIGHT_COLORS, LIGHT_TONES } from '../constants/colors.js';
 import { THEMES } from '../constants/themes.js';
@@ -21,10 +22,11 @@ function buildTheme(themeId, isDark) {
 }
 
 // Paper's Babel plugin cannot map MD3DarkTheme to a module, so importing it would bundle all of Paper.
-function buildPaperTheme({ isDark, colors }) {
+function buildPaperTheme({ isDark, colors }, isMotionReduced) {
   return {
     ...DefaultTheme,
     dark: isDark,
+    animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: PAPER_FONTS,
     colors: {
       ...DefaultTheme.colors,
@@ -46,7 +48,8 @@ function buildPaperTheme({ isDark, colors }) {
 export function ThemeProvider({ isDark, themeId, children }) {
   const memberThemeId = useSelector((state) => selectUser(state)?.themeId);
   const theme = useMemo(() => buildTheme(themeId ?? memberThemeId, isDark), [themeId, memberThemeId, isDark]);
-  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
+  const isMotionReduced = useReducedMotion();
+  const paperTheme = useMemo(() => buildPaperTheme(theme, isMotionReduced), [theme, isMotionReduced]);
 
   return (
     <ThemeContext value={theme}>
