@@ -1,5 +1,6 @@
 import { limitAsync } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const CHANNEL_ID = 'default';
 
@@ -8,9 +9,10 @@ function toPermissionStatus({ granted, canAskAgain }) {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-// Android needs a channel before it shows a notification or the permission prompt. This does nothing on iOS.
-function createChannel() {
-  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+// Android needs a channel before it shows a notification or the permission prompt.
+async function createChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Piaoji 票吉',
     importance: Notifications.AndroidImportance.HIGH,
   });
