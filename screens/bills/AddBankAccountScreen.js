@@ -9,7 +9,6 @@ import { Screen } from '../../components/Screen.js';
 import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { debitAccountSchema } from '../../domain/bills/debitAccount.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
-import { useToast } from '../../hooks/useToast.js';
 import { useAddBankAccountMutation } from '../../store/bills/api.js';
 import { AvailabilityBanner } from './AvailabilityBanner.js';
 import { BillsGate } from './BillsGate.js';
@@ -17,7 +16,6 @@ import { useBillPayAvailability } from './useBillPayAvailability.js';
 
 function BankAccountForm() {
   const { t } = useTranslation('bills');
-  const { showMessage } = useToast();
   const { isAvailable } = useBillPayAvailability();
   const [addBankAccount] = useAddBankAccountMutation();
   const { control, submit, isSubmitting } = useSchemaForm({
@@ -26,7 +24,6 @@ function BankAccountForm() {
     fieldsByErrorCode: { BANK_ACCOUNT_EXISTS: 'accountNumber', BANK_ACCOUNT_REJECTED: 'accountNumber' },
     async onSubmit(account) {
       await addBankAccount(account).unwrap();
-      showMessage(t('accounts.added'));
       goBack();
     },
   });
