@@ -1,7 +1,7 @@
 import { chunk, minBy } from 'es-toolkit';
 
 /** Converts a generated path, in which each ring is "M x y l dx dy …", to arrays of absolute `{ x, y }` vertices. */
-function parseRings(path) {
+export function parseRings(path) {
   return (path.match(/M[^M]+/g) ?? []).map((ringText) => {
     let vertex = { x: 0, y: 0 };
     return chunk(ringText.match(/-?\d+/g).map(Number), 2).map(([deltaX, deltaY]) => {
@@ -12,7 +12,7 @@ function parseRings(path) {
 }
 
 /** Ray casting with the even-odd rule, so that a hole is outside. */
-function containsPoint(rings, { x, y }) {
+export function containsPoint(rings, { x, y }) {
   const crossedEdges = rings.flatMap((ring) =>
     ring.filter((end, index) => {
       const start = ring.at(index - 1);
