@@ -15,7 +15,7 @@ export default {
         'plugins/*.cjs',
         '__tests__/**/*.test.js',
         '__tests__/support/{setupApp,serverProcessEntry}.js',
-        'e2e/**/*.spec.js',
+        '{e2e,bench}/**/*.spec.js',
       ],
       // iconv-lite needs the first two on a phone. knip assumes that every Expo app uses expo-updates.
       ignoreDependencies: ['buffer', 'string_decoder', 'expo-updates'],

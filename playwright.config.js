@@ -13,6 +13,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmarks', testDir: 'bench/screens', timeout: 300_000 },
   ],
   use: {
     baseURL: `http://localhost:${appPort}`,
