@@ -9,11 +9,12 @@ import { useToast } from './useToast.js';
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit, fieldsByErrorCode = {} }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { showError } = useToast();
+  const { showError, hideError } = useToast();
   // A second Enter can arrive before `isSubmitting` has rendered.
   const isSubmittingRef = useRef(false);
 
   async function submitValues(values) {
+    hideError();
     try {
       await onSubmit(values);
     } catch (error) {
