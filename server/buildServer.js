@@ -54,7 +54,7 @@ export async function buildServer({ config, mailer, logStream }) {
   app.decorate('jobs', jobs);
   app.addHook('onReady', jobs.createQueues);
   app.addHook('onClose', async () => {
-    await jobs.stop();
+    await jobs.stopWorkers();
     await db.pool.end();
   });
 

@@ -165,15 +165,6 @@ test('lists every payment once across pages, newest first', async () => {
   expect(lastPage.nextCursor).toBeNull();
 });
 
-test.each([
-  ['paid', { invoiceLinked: true }],
-  ['failed', { code: 'BILL_NOT_PAID' }],
-])('answers linking the invoice of a %s bill with %j', async (scenario, expected) => {
-  const { id } = await payWithScenario(scenario);
-
-  expect((await payer.patch(`/bills/${id}`, { invoiceLinked: true })).body).toMatchObject(expected);
-});
-
 describe('another member', () => {
   let otherPayer;
   let payment;
@@ -189,12 +180,6 @@ describe('another member', () => {
 
   test('cannot read a payment', async () => {
     expect((await otherPayer.get(`/bills/${payment.id}`)).status).toBe(404);
-  });
-
-  test('cannot change a payment', async () => {
-    await otherPayer.patch(`/bills/${payment.id}`, { invoiceLinked: true });
-
-    expect((await payer.get(`/bills/${payment.id}`)).body.invoiceLinked).toBe(false);
   });
 
   test('cannot pay from the account', async () => {

@@ -24,7 +24,7 @@ beforeEach(async () => {
   });
   await jobs.createQueues();
 });
-afterEach(() => jobs.stop());
+afterEach(() => jobs.stopWorkers());
 
 async function listHandledData() {
   await runQueuedJobs({ db: server.db, jobs });

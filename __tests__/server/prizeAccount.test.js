@@ -58,6 +58,16 @@ test('is pending again after an active account is replaced', async () => {
   expect((await member.put(PATH, { ...ACCOUNT, status: 'active' })).body.status).toBe('pending');
 });
 
+test('is pending again after the member changes to another mobile barcode', async () => {
+  await member.put('/mobile-barcode', { code: '/FIRST01' });
+  await member.put(PATH, ACCOUNT);
+  await member.patch(PATH, { status: 'active' });
+
+  await member.put('/mobile-barcode', { code: '/OTHER02' });
+
+  expect((await member.get(PATH)).body.status).toBe('pending');
+});
+
 test("does not return another member's account", async () => {
   await member.put(PATH, ACCOUNT);
   const otherMember = await server.registerMember();

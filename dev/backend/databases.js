@@ -15,7 +15,8 @@ function getQuotedDatabaseName(databaseUrl) {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function runStatement(databaseUrl, statement) {
+/** Runs `statement`, which may be a whole script, on a connection of its own. */
+export async function runStatement(databaseUrl, statement) {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
   await client.connect();
   try {

@@ -22,12 +22,6 @@ export async function listPayments(db, userId, cursor) {
   return { payments: pageRows, nextCursor };
 }
 
-export async function markInvoiceLinked(db, userId, id) {
-  const { status } = await getPayment(db, userId, id);
-  if (status !== 'paid') throw new ApiError(409, 'BILL_NOT_PAID', `the payment has status "${status}"`);
-  return db.queryRow('update bill_payments set invoice_linked = true where id = $1 returning *', [id]);
-}
-
 /** Records that the carrier `carrierId` is being linked for the invoice of the paid bill `billId`. */
 export async function assignBillCarrier(client, userId, billId, carrierId) {
   const { status } = await getPayment(client, userId, billId);

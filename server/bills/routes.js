@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BILL_TYPES, billSchema } from '../../domain/bills/billSchema.js';
 import { createBillGateway, FAILURE_CODES } from '../clients/billGateway.js';
 import { idempotencyHeadersSchema, runIdempotentTransaction } from '../core/idempotency.js';
-import { getPayment, listPayments, markInvoiceLinked } from './queries.js';
+import { getPayment, listPayments } from './queries.js';
 import { recordPayment } from './recordPayment.js';
 import { requireBillPay } from './requireBillPay.js';
 import { sendPayment } from './settlement.js';
@@ -67,18 +67,5 @@ export default async function registerBillRoutes(app) {
     '/bills/:id',
     { schema: { summary: 'Get a payment', params: paramsSchema, response: { 200: paymentSchema } } },
     (request) => getPayment(app.db, request.userId, request.params.id),
-  );
-
-  app.patch(
-    '/bills/:id',
-    {
-      schema: {
-        summary: 'Record that the invoice of a paid bill was linked',
-        params: paramsSchema,
-        body: z.object({ invoiceLinked: z.literal(true) }),
-        response: { 200: paymentSchema },
-      },
-    },
-    (request) => markInvoiceLinked(app.db, request.userId, request.params.id),
   );
 }

@@ -1,29 +1,15 @@
 import { listImportRanges } from '../../domain/carrier/importRanges.js';
-import { getPlatformKey } from '../../domain/carrier/matchCarriers.js';
 import { getTaipeiDate } from '../../domain/dates.js';
-import { findDistrictCode } from '../../domain/districts/findDistrictCode.js';
 import { isMaskedNumber } from '../../domain/prizes.js';
-import { getStoreName } from '../../domain/sellers/storeName.js';
 import { listAllCarriers } from '../carriers/queries.js';
 import { reconcileCarriers } from '../carriers/reconcileCarriers.js';
 import { saveInvoices } from '../invoices/saveInvoices.js';
 import { runAccountTransaction } from '../mobileBarcode/platformAccount.js';
 import { createNotifications } from '../notifications/createNotifications.js';
+import { buildDraft } from './buildDraft.js';
 import { DETAILS_JOB } from './requestImport.js';
 
 const FULL_IMPORT_INTERVAL = '7 days';
-
-function buildDraft({ sellerAddress, cardType, hiddenId, ...header }, carriersByKey, barcode) {
-  const carrier = carriersByKey.get(getPlatformKey({ cardType, hiddenId }));
-  return {
-    ...header,
-    source: 'carrier',
-    storeName: getStoreName(header.storeName),
-    districtCode: findDistrictCode(sellerAddress),
-    carrierId: carrier?.id,
-    carrierName: carrier?.label ?? barcode,
-  };
-}
 
 function needsDetail({ number, items, isVoid, deletedAt }) {
   return items.length === 0 && !isVoid && !deletedAt && !isMaskedNumber(number);

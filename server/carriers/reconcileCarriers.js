@@ -2,6 +2,7 @@ import { uniqBy } from 'es-toolkit';
 import { MAX_LABEL_LENGTH } from '../../domain/carrier/carrierSchema.js';
 import { getCarrierKind, redactCarrierId } from '../../domain/carrier/carrierTypes.js';
 import { getPlatformKey, matchCarriers } from '../../domain/carrier/matchCarriers.js';
+import { truncateText } from '../../domain/text.js';
 import { markCarrierBillsLinked } from '../bills/queries.js';
 import { insertCarrier, listAllCarriers, markLinked } from './queries.js';
 
@@ -10,7 +11,7 @@ const LINK_TIMEOUT = '30 minutes';
 
 function buildCarrier({ cardType, hiddenId, name }) {
   const kind = getCarrierKind(cardType);
-  const label = name.slice(0, MAX_LABEL_LENGTH) || cardType;
+  const label = truncateText(name, MAX_LABEL_LENGTH) || cardType;
   return { kind, label, cardType, externalId: redactCarrierId(kind, hiddenId) };
 }
 

@@ -32,12 +32,12 @@ export function createJobQueue({ db, log }) {
   const definitions = new Map();
 
   /** @param {JobDefinition} definition */
-  function define(definition) {
+  function defineJob(definition) {
     definitions.set(definition.name, { events: [], concurrency: 1, ...definition });
   }
 
   /** Enqueues a job. With `client`, the job commits with that transaction. Other options are those of pg-boss. */
-  async function send(name, data = {}, { client = db, ...options } = {}) {
+  async function sendJob(name, data = {}, { client = db, ...options } = {}) {
     if (!definitions.has(name)) throw new Error(`no job is defined with name "${name}"`);
     // `startAfter` is part of the key so that a delayed job does not suppress an immediate one.
     const singletonKey = JSON.stringify([data, Boolean(options.startAfter)]);
@@ -48,9 +48,9 @@ export function createJobQueue({ db, log }) {
   }
 
   /** Enqueues each job that subscribes to `event`. pg-boss's own `publish` is avoided because it ignores errors. */
-  async function publish(event, data, options) {
+  async function publishEvent(event, data, options) {
     for (const { name, events } of definitions.values()) {
-      if (events.includes(event)) await send(name, data, options);
+      if (events.includes(event)) await sendJob(name, data, options);
     }
   }
 
@@ -70,7 +70,7 @@ export function createJobQueue({ db, log }) {
 
   async function sendStartupJobs() {
     for (const { name, runsAtStart } of definitions.values()) {
-      if (runsAtStart) await send(name);
+      if (runsAtStart) await sendJob(name);
     }
   }
 
@@ -97,9 +97,19 @@ export function createJobQueue({ db, log }) {
     }
   }
 
-  function stop() {
+  function stopWorkers() {
     return boss.stop({ timeout: SHUTDOWN_TIMEOUT_MS });
   }
 
-  return { define, send, publish, createQueues, sendStartupJobs, startWorkers, stop, boss, definitions };
+  return {
+    define: defineJob,
+    send: sendJob,
+    publish: publishEvent,
+    createQueues,
+    sendStartupJobs,
+    startWorkers,
+    stopWorkers,
+    boss,
+    definitions,
+  };
 }

@@ -1,19 +1,18 @@
 import { groupBy, orderBy, pick } from 'es-toolkit';
-import { getTaipeiDate, getTaipeiTimestamp } from '../../domain/dates.js';
-import { addPeriods, getDrawDate, getNextDrawPeriodId, PERIOD_ID_PATTERN } from '../../domain/periods.js';
+import { getTaipeiDate } from '../../domain/dates.js';
+import { addPeriods, getDrawTimestamp, getNextDrawPeriodId, PERIOD_ID_PATTERN } from '../../domain/periods.js';
 import { createDrawFeeds } from '../clients/drawFeeds.js';
 import { createPlatformClient } from '../clients/platform/createPlatformClient.js';
 import { findDraw } from './queries.js';
 import { storeWinningList } from './storeWinningList.js';
 import { hasConsistentClaimWindow, parsePlatformList } from './winningList.js';
 
-const DRAW_HOUR = 13;
 const OLDEST_ARCHIVED_PERIOD_ID = '10105-06';
 
 /** Returns the newest period whose draw has begun at `timestampMs`. */
 export function getDuePeriodId(timestampMs) {
   const periodId = getNextDrawPeriodId(getTaipeiDate(timestampMs));
-  return timestampMs >= getTaipeiTimestamp(getDrawDate(periodId), DRAW_HOUR) ? periodId : addPeriods(periodId, -1);
+  return timestampMs >= getDrawTimestamp(periodId) ? periodId : addPeriods(periodId, -1);
 }
 
 async function fetchPlatformList({ config, log }, periodId) {

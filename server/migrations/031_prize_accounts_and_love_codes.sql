@@ -5,6 +5,8 @@ create table prize_accounts (
   bank_code text not null,
   account_masked text not null,
   status text not null check (status in ('pending', 'active', 'rejected')),
+  -- The member's mobile barcode when they recorded the outcome.
+  barcode text,
   updated_at timestamptz not null default now()
 );
 

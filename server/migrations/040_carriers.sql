@@ -42,6 +42,5 @@ create table pending_invoice_details (
   date date not null,
   attempt_count integer not null default 0,
   next_attempt_at timestamptz not null default now(),
-  primary key (user_id, number, date),
-  foreign key (user_id) references users on delete cascade
+  primary key (user_id, number, date)
 );

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { bankAccountSchema, maskAccountNumber } from '../../domain/bankAccounts.js';
 import { ApiError } from '../core/errors.js';
 
-const COLUMNS = 'bank_code, account_masked, status, updated_at';
+const CURRENT_BARCODE = '(select code from mobile_barcodes where user_id = $1)';
+// The Ministry keeps one account for each mobile barcode, so a confirmation does not carry over to another barcode.
+const COLUMNS = `bank_code, account_masked, updated_at,
+  case when barcode <> ${CURRENT_BARCODE} then 'pending' else status end as status`;
 const UNSET_ACCOUNT = { bankCode: null, accountMasked: null, status: 'unset', updatedAt: null };
 
 const response = {
@@ -32,7 +35,8 @@ export default async function registerPrizeAccountRoutes(app) {
     ({ userId, body }) =>
       app.db.queryRow(
         `insert into prize_accounts (user_id, bank_code, account_masked, status) values ($1, $2, $3, 'pending')
-         on conflict (user_id) do update set (${COLUMNS}) = ($2, $3, 'pending', now())
+         on conflict (user_id) do update
+           set bank_code = $2, account_masked = $3, status = 'pending', updated_at = now()
          returning ${COLUMNS}`,
         [userId, body.bankCode, maskAccountNumber(body.accountNumber)],
       ),
@@ -49,7 +53,8 @@ export default async function registerPrizeAccountRoutes(app) {
     },
     async ({ userId, body }) => {
       const account = await app.db.queryRow(
-        `update prize_accounts set status = $2, updated_at = now() where user_id = $1 returning ${COLUMNS}`,
+        `update prize_accounts set status = $2, barcode = ${CURRENT_BARCODE}, updated_at = now()
+         where user_id = $1 returning ${COLUMNS}`,
         [userId, body.status],
       );
       if (!account) throw new ApiError(404, 'NOT_FOUND', 'the member has no prize account');

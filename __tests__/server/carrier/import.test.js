@@ -76,14 +76,6 @@ test('imports every page and fetches the items in several batches', async () => 
   expect((await member.getBarcode()).importStatus).toBe('idle');
 });
 
-test('an invalid row does not block the others', async () => {
-  const member = await registerAndImport({
-    invoices: [buildPlatformInvoice({ number: 'broken' }), ...buildInvoices(1)],
-  });
-
-  expect(await listInvoices(member)).toHaveLength(1);
-});
-
 test('a rerun changes nothing and fetches no items again', async () => {
   const member = await registerAndImport({ invoices: buildInvoices(3) });
   const expectedInvoices = await listInvoices(member);

@@ -1,9 +1,9 @@
 // The platform sends each scalar as a string or as a JSON number or boolean, depending on endpoint and version.
 import { parseAmount } from '../../../domain/amounts.js';
 import { getTaipeiDate, parseDate } from '../../../domain/dates.js';
-import { MAX_STORE_NAME_LENGTH } from '../../../domain/invoices/limits.js';
+import { isVoidStatus } from '../../../domain/invoices/invoice.js';
+import { truncateToLimits } from '../../../domain/invoices/limits.js';
 
-const VOID_STATUS_PATTERN = /作廢|註銷/;
 const NO_BUYER_PATTERN = /^0*$/;
 
 function parseText(value) {
@@ -40,16 +40,16 @@ function parseInvoiceHeader(row) {
     currency: parseText(row.currency).toUpperCase() || null,
     sellerId: parseText(row.sellerBan) || null,
     buyerId: NO_BUYER_PATTERN.test(buyerId) ? null : buyerId,
-    storeName: parseText(row.sellerName).slice(0, MAX_STORE_NAME_LENGTH) || null,
+    storeName: parseText(row.sellerName) || null,
     sellerAddress: parseText(row.sellerAddress) || null,
-    isVoid: VOID_STATUS_PATTERN.test(row.invStatus),
+    isVoid: isVoidStatus(parseText(row.invStatus)),
   };
 }
 
 /** Parses a row of carrierInvChk. */
 export function parseCarrierInvoice(row) {
   return {
-    ...parseInvoiceHeader(row),
+    ...truncateToLimits(parseInvoiceHeader(row)),
     isDonated: ['1', 'true'].includes(parseText(row.donateMark)),
     cardType: parseText(row.cardType),
     hiddenId: parseText(row.cardNo),
@@ -58,7 +58,8 @@ export function parseCarrierInvoice(row) {
 
 /** Parses the body of qryInvDetail or carrierInvDetail. Returns null when it has no items, which still has code 200. */
 export function parseInvoiceDetail(body) {
-  return body.details?.length > 0 ? { ...parseInvoiceHeader(body), items: body.details.map(parseItem) } : null;
+  if (!body.details?.length) return null;
+  return truncateToLimits({ ...parseInvoiceHeader(body), items: body.details.map(parseItem) });
 }
 
 /** Parses a row of qryCarrierAgg. */
