@@ -25,13 +25,21 @@ const importZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDire
 }));
 
 export default defineConfig([
-  globalIgnores(['android/', 'ios/', '**/dist/', '**/.expo/', 'test-results/']),
+  globalIgnores(['android/', 'ios/', '**/dist/', '**/.expo/', 'test-results/', '**/*.generated.js']),
   expoConfig,
   {
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       eqeqeq: ['error', 'always'],
       'no-nested-ternary': 'error',
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap would stack the screen twice: use router.navigate.',
+        },
+      ],
       'no-shadow': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',

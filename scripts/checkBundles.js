@@ -13,12 +13,12 @@ const MAX_BUNDLE_MB = 8;
 const APP_SOURCE_PATTERN = /^\/(?!node_modules\/).*\.js$/;
 const FORBIDDEN_SOURCE_PATTERNS = [
   /^\/(dev|server|__tests__)\//,
-  /\/node_modules\/(react-native-web|zxing-wasm)\//,
+  /\/node_modules\/(@bwip-js|react-native-web|zxing-wasm)\//,
   /\/react-native-paper\/(src|lib\/module)\/index\./,
   /\/@expo\/vector-icons\/.*\/(?!Ionicons)\w+\.ttf$/,
   /\/moment\/locale\/(?!zh-tw)/,
 ];
-const LAZY_SOURCE_PATTERN = /\/(@bwip-js|chardet|iconv-lite|papaparse|write-excel-file)\/|mapShapes/;
+const LAZY_SOURCE_PATTERN = /\/(chardet|iconv-lite|papaparse|write-excel-file)\/|barcodeEncoders|mapShapes/;
 
 function readOutput(filePath) {
   return readFileSync(path.join(OUTPUT_DIRECTORY, filePath), 'utf8');

@@ -4,7 +4,7 @@ import { ROC_YEAR_OFFSET } from '../../domain/dates.js';
 export const SAMPLE_BANK_ACCOUNT = { bankCode: '004', accountNumber: '012345676789', nationalId: 'A123456789' };
 
 /** The fields of one bill of each type. */
-export const SAMPLE_BILL_FIELDS = {
+const SAMPLE_BILL_FIELDS = {
   tuition: { schoolName: '晨光高中', reference: '96201150012345', amount: 12_480 },
   creditCard: { issuerCode: '822', reference: '8801234500067890', amount: 8640 },
   telecom: { operator: 'chunghwa', phoneNumber: '0900123456', reference: '2201150098765432', amount: 599 },
