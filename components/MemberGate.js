@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectToken, selectUser } from '../store/session/slice.js';
+import { selectIsMember, selectToken } from '../store/session/slice.js';
 import { Button } from './Button.js';
 import { EmptyState } from './EmptyState.js';
 import { ListGroup } from './ListGroup.js';
@@ -18,7 +18,7 @@ import { Screen } from './Screen.js';
  */
 export function MemberGate({ title, isTab, intro, benefits = [], isUsableOffline, children }) {
   const { t } = useTranslation();
-  const isMember = useSelector((state) => selectUser(state) !== null);
+  const isMember = useSelector(selectIsMember);
   const hasToken = useSelector((state) => selectToken(state) !== null);
   if (isMember && (hasToken || isUsableOffline)) return children;
 

@@ -60,7 +60,7 @@ export function TextField({ label, error, hint, trailing, isMonospace, onBlur, s
 const styles = StyleSheet.create({
   field: { gap: 6 },
   inset: { paddingHorizontal: SPACING.xs },
-  helperText: { paddingVertical: 0, lineHeight: TEXT_VARIANTS.caption.lineHeight },
+  helperText: { paddingVertical: 0, letterSpacing: 0, lineHeight: TEXT_VARIANTS.caption.lineHeight },
   box: { borderRadius: RADII.input, borderWidth: 1.5 },
   input: {
     flex: 1,

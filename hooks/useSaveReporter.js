@@ -1,8 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { getInvoiceMonthKey } from '../domain/invoices/invoice.js';
-import { passbookMonthSelected } from '../store/passbook.js';
+import { passbookInvoiceSelected } from '../store/passbook.js';
 import { useFeedback } from './useFeedback.js';
 import { useOutcomeResolver } from './useOutcomeResolver.js';
 
@@ -17,17 +16,17 @@ export function useSaveReporter() {
   const dispatch = useDispatch();
   const playFeedback = useFeedback();
   const resolveOutcome = useOutcomeResolver();
-  const savedMonthKeyRef = useRef(null);
+  const savedInvoiceIdRef = useRef(null);
 
   // The month changes on blur, so that a scan does not re-render the Passbook's rows.
-  const selectSavedMonth = useCallback(() => {
-    if (savedMonthKeyRef.current) dispatch(passbookMonthSelected(savedMonthKeyRef.current));
-    savedMonthKeyRef.current = null;
+  const selectSavedInvoice = useCallback(() => {
+    if (savedInvoiceIdRef.current) dispatch(passbookInvoiceSelected(savedInvoiceIdRef.current));
+    savedInvoiceIdRef.current = null;
   }, [dispatch]);
-  useFocusEffect(useCallback(() => selectSavedMonth, [selectSavedMonth]));
+  useFocusEffect(useCallback(() => selectSavedInvoice, [selectSavedInvoice]));
 
   return function reportSave({ invoice, isDuplicate }) {
-    savedMonthKeyRef.current = getInvoiceMonthKey(invoice);
+    savedInvoiceIdRef.current = invoice.id;
     playFeedback(getFeedbackName(resolveOutcome(invoice), isDuplicate));
   };
 }

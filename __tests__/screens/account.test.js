@@ -94,6 +94,17 @@ describe('registering', () => {
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
   });
 
+  test('carries a taken address over to sign-in', async () => {
+    await renderApp({ route: '/me', server });
+    await submitRegistration({ email: session.user.email });
+    await screen.findByText(/already has an account/);
+
+    await pressButton('I already have an account');
+    await screen.findByText('Welcome to Piaoji');
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(session.user.email);
+  });
+
   test('reports a short password without the server', async () => {
     await renderApp({ route: '/me' });
 

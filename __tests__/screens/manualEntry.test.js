@@ -119,7 +119,7 @@ describe('Check only', () => {
 
     await typeDigits(DRAW.first[0].slice(-3));
 
-    expect(screen.getByText('These digits match in Sep–Oct 2026.')).toBeOnTheScreen();
+    expect(screen.getByText('Sep–Oct 2026 has a match.')).toBeOnTheScreen();
   });
 
   test('resumes at the same period after a match is saved', async () => {

@@ -117,8 +117,8 @@ describe('the push toggle', () => {
   });
 
   test('says when the system blocks notifications', async () => {
-    const prepare = ({ localNotifications }) => Object.assign(localNotifications, { promptAnswer: 'denied' });
-    await renderApp({ route: '/me', session, prepare });
+    const denyPermission = ({ localNotifications }) => Object.assign(localNotifications, { promptAnswer: 'denied' });
+    await renderApp({ route: '/me', session, prepare: denyPermission });
 
     await pressButton('Allow');
 

@@ -87,14 +87,15 @@ describe('results', () => {
     expect(await screen.findByText('Fifth prize NT$1,000')).toBeOnTheScreen();
   });
 
-  test('the Passbook opens at the month of the last scan', async () => {
+  test('the Passbook opens at the month of the last scan, which a Code 39 does not give', async () => {
     const { camera } = await renderScanner({ invoices: [buildInvoice()] });
-    camera.emitBarcode(buildLeftQr(OLD_WIN));
+    camera.emitBarcode(buildCode39({ date: '2024-02-15' }), 'code39');
     await waitForScanCount(1);
+    camera.emitBarcode(buildLeftQr({ date: '2024-02-15' }));
 
     await pressByRole('tab', 'Passbook');
 
-    expect(await screen.findByText('Jan 2024')).toBeOnTheScreen();
+    expect(await screen.findByText('Feb 2024')).toBeOnTheScreen();
   });
 
   test('another account starts with no results', async () => {

@@ -94,21 +94,21 @@ describe('chosen photos', () => {
   });
 
   test('shows the progress through several photos', async () => {
-    const prepare = ({ textRecognizer }) => {
+    const stallRecognition = ({ textRecognizer }) => {
       jest.spyOn(textRecognizer, 'recognizeLines').mockReturnValue(new Promise(() => {}));
     };
 
-    await choosePhotos([buildSampleReceipt('win'), CLEAR_PHOTO, UNDATED_PHOTO], { prepare });
+    await choosePhotos([buildSampleReceipt('win'), CLEAR_PHOTO, UNDATED_PHOTO], { prepare: stallRecognition });
 
     expect(await screen.findByRole('progressbar', { name: 'Reading photo 2 of 3' })).toBeOnTheScreen();
   });
 
   test('continues after a photo that cannot be opened', async () => {
-    const prepare = ({ photos }) => {
+    const rejectFirstPhoto = ({ photos }) => {
       jest.spyOn(photos, 'preparePhoto').mockRejectedValueOnce(new Error('Unsupported format'));
     };
 
-    await choosePhotos([UNDATED_PHOTO, CLEAR_PHOTO], { prepare });
+    await choosePhotos([UNDATED_PHOTO, CLEAR_PHOTO], { prepare: rejectFirstPhoto });
 
     await waitForScanCount(1);
     expect(screen.getByText('A photo couldn’t be opened.')).toBeOnTheScreen();

@@ -129,7 +129,8 @@ test('Wins and Winning Numbers', async ({ app, page }) => {
 });
 
 test('Passbook while storage is slow or failing', async ({ app, page }) => {
-  await app.open('/', { invoices: [INVOICES_BY_SCENE.win, INVOICES_BY_SCENE.pending] });
+  await app.open('/', { invoices: [INVOICES_BY_SCENE.expired, INVOICES_BY_SCENE.pending] });
+  await app.launch();
   await app.pressButton('Not now');
   await app.pressButton('Previous month');
   await app.capture('passbook/empty-month');
@@ -139,7 +140,7 @@ test('Passbook while storage is slow or failing', async ({ app, page }) => {
     Object.assign(window.piaoji.services.storage, { getItem: () => promise, multiGet: () => promise });
     window.failReads = () => reject(new Error('read failed'));
   });
-  await selectMonth(page, date);
+  await selectMonth(page, INVOICES_BY_SCENE.expired.date);
   await app.capture('passbook/loading');
   await page.evaluate(() => window.failReads());
   await app.waitForText('This didn’t load');

@@ -23,7 +23,7 @@ export function CredentialScreen({ form, icon, heading, message, submitLabel, ch
         <Text variant="headline" align="center" style={styles.heading}>
           {heading}
         </Text>
-        <Text variant="paragraph" color="secondary" align="center">
+        <Text variant="paragraph" color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
       </View>
@@ -34,5 +34,6 @@ export function CredentialScreen({ form, icon, heading, message, submitLabel, ch
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.sm },
+  message: { maxWidth: 300 },
   heading: { marginTop: SPACING.sm },
 });

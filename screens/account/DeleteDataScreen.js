@@ -15,7 +15,7 @@ import { ExpiredSessionBanner } from '../../components/sync/ExpiredSessionBanner
 import { GUEST_ACCOUNT_ID } from '../../store/account/slice.js';
 import { eraseAccountData } from '../../store/account/thunks.js';
 import { selectIsOnline } from '../../store/network.js';
-import { selectIsSessionExpired, selectUser } from '../../store/session/slice.js';
+import { selectIsMember, selectIsSessionExpired } from '../../store/session/slice.js';
 import { deleteAccount } from '../../store/session/thunks.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
@@ -77,7 +77,7 @@ function DeletionResult({ userRole }) {
 export function DeleteDataScreen() {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
-  const isMember = useSelector((state) => selectUser(state) !== null);
+  const isMember = useSelector(selectIsMember);
   const canSendRequest = useSelector((state) => selectIsOnline(state) && !selectIsSessionExpired(state));
   // Fixed at mount, because deleting the account turns the member into a guest.
   const [userRole] = useState(isMember ? 'member' : 'guest');

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
@@ -20,6 +21,7 @@ function GuestInvoicesOffer() {
     showMessage(t('guestInvoices.done', { count }));
     goBack();
   });
+  if (count === 0) return <Redirect href="/account" />;
 
   const footer = (
     <>

@@ -24,6 +24,8 @@ export function RegisterScreen() {
       await finishSignIn();
     },
   });
+  // The error's own advice is to leave for sign-in, which needs no confirmation.
+  const isEmailTaken = form.formState.errors.email?.message === 'EMAIL_TAKEN';
 
   function openSignIn() {
     router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } });
@@ -48,7 +50,7 @@ export function RegisterScreen() {
         onSubmitEditing={form.submit}
       />
       <Button variant="text" isCompact label={t('register.hasAccount')} onPress={openSignIn} />
-      <DiscardGuard control={form.control} />
+      {!isEmailTaken && <DiscardGuard control={form.control} />}
     </CredentialScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen.js';
 import { useInvoice } from '../../hooks/useInvoice.js';
 import { useToast } from '../../hooks/useToast.js';
 import { deleteInvoice, restoreInvoice } from '../../store/invoices/thunks.js';
+import { passbookInvoiceSelected } from '../../store/passbook.js';
 import { PrizeResultCard } from '../prizes/PrizeResultCard.js';
 import { InvoiceExtraPrize } from '../rewards/InvoiceExtraPrize.js';
 import { CorrectionSheet } from './CorrectionSheet.js';
@@ -42,6 +43,7 @@ export function InvoiceDetailScreen() {
 
   function handleCorrected({ invoice: correctedInvoice, isDuplicate }) {
     setInvoiceToCorrect(null);
+    dispatch(passbookInvoiceSelected(correctedInvoice.id));
     router.setParams({ id: correctedInvoice.id });
     showMessage(t(isDuplicate ? 'correction.merged' : 'correction.saved'));
   }

@@ -59,7 +59,11 @@ export function QuickCheck({ draws, initialPeriodId, onEnterFullNumber }) {
           />
         )}
         {isComplete && (
-          <QuickCheckResult matches={matches} onEnterFullNumber={() => onEnterFullNumber(drawPeriod.id)} />
+          <QuickCheckResult
+            matches={matches}
+            hasOtherMatch={hasOtherMatch}
+            onEnterFullNumber={() => onEnterFullNumber(drawPeriod.id)}
+          />
         )}
         {!isComplete && (
           <Text variant="footnote" color="secondary" align="center">

@@ -15,11 +15,13 @@ import { useIsTallWindow } from '../../hooks/useIsTallWindow.js';
 // The special and grand numbers pay nothing for a partial match.
 const TIERS_WITH_SUFFIX_PRIZE = ['first', 'extraSixth'];
 
-function useResultHeading(matches) {
+function useResultHeading(matches, hasOtherMatch) {
   const { t } = useTranslation('manualEntry');
   const { formatMoney } = useFormatters();
-  if (matches.length === 0)
-    return { ...OUTCOME_STYLES.noWin, title: t('prizes:outcomes.noWin'), subtitle: t('check.next') };
+  if (matches.length === 0) {
+    const subtitle = t(hasOtherMatch ? 'check.comparePeriod' : 'check.next');
+    return { ...OUTCOME_STYLES.noWin, title: t('prizes:outcomes.noWin'), subtitle };
+  }
 
   const isCertain = matches.some(({ tier }) => TIERS_WITH_SUFFIX_PRIZE.includes(tier));
   const { amount } = PRIZE_TIERS[isCertain ? 'sixth' : matches[0].tier];
@@ -31,9 +33,9 @@ function useResultHeading(matches) {
   };
 }
 
-export function QuickCheckResult({ matches, onEnterFullNumber }) {
+export function QuickCheckResult({ matches, hasOtherMatch, onEnterFullNumber }) {
   const { t } = useTranslation('manualEntry');
-  const heading = useResultHeading(matches);
+  const heading = useResultHeading(matches, hasOtherMatch);
   const isTallWindow = useIsTallWindow();
   useAnnouncement(heading.title);
 

@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { Text } from '../../components/Text.js';
-import { selectUser } from '../../store/session/slice.js';
+import { selectIsMember } from '../../store/session/slice.js';
 import { AccountCard } from '../account/AccountCard.js';
 import { SignOutRow } from '../account/SignOutRow.js';
 import { NotificationsButton } from '../notifications/NotificationsButton.js';
@@ -16,7 +16,7 @@ import { Shortcuts } from './Shortcuts.js';
 
 export function MeScreen() {
   const { t } = useTranslation('me');
-  const isMember = useSelector((state) => selectUser(state) !== null);
+  const isMember = useSelector(selectIsMember);
 
   return (
     <Screen isTab title={t('common:tabs.me')} actions={isMember && <NotificationsButton />}>
