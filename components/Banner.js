@@ -7,7 +7,7 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 // With less room for the message, the action wraps below it.
-const MIN_MESSAGE_WIDTH = 155;
+const MIN_MESSAGE_WIDTH = 170;
 
 /** An inline notice. `action` is an optional `{ label, onPress }`. */
 export function Banner({ message, tone = 'accent', icon = 'information-circle-outline', action }) {

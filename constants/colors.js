@@ -64,6 +64,6 @@ export const DARK_TONES = {
 export const FIXED_COLORS = {
   black: '#000000',
   white: '#FFFFFF',
-  glass: 'rgba(16, 18, 22, 0.82)',
+  glass: 'rgba(16, 18, 22, 0.92)',
   glassBorder: 'rgba(255, 255, 255, 0.16)',
 };

@@ -5,9 +5,6 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { useIsTallWindow } from '../../hooks/useIsTallWindow.js';
 import { ResultChip } from './ResultChip.js';
 
-// The failure banner is as tall as two earlier results.
-const FAILURE_ROW_COUNT = 2;
-
 /** The most recent results, the latest at the bottom. Failed saves stay visible until they succeed. */
 export function ResultStack({ scanResults: { results, failedDrafts, retryFailedDrafts } }) {
   const { t } = useTranslation('scan');
@@ -15,7 +12,7 @@ export function ResultStack({ scanResults: { results, failedDrafts, retryFailedD
   // In a short window, a third row would cover the frame.
   const rowCount = useIsTallWindow() ? 3 : 2;
   const hasFailures = failedDrafts.length > 0;
-  const visibleResults = results.slice(0, hasFailures ? rowCount - FAILURE_ROW_COUNT : rowCount);
+  const visibleResults = results.slice(0, hasFailures ? 1 : rowCount);
   return (
     <>
       {visibleResults.length > 0 && (
