@@ -111,10 +111,10 @@ describe('a member', () => {
       await pressButton('View');
     });
 
-    test('sees its number in the sheet as well as in the Passbook', async () => {
+    test('sees its number in the sheet', async () => {
       await screen.findByText('Not backed up');
 
-      expect(screen.getAllByText('AB-12345670')).toHaveLength(2);
+      expect(screen.getByText('AB-12345670')).toBeOnTheScreen();
     });
 
     test('can send it again', async () => {
