@@ -28,6 +28,14 @@ function failUserRequests(api) {
   });
 }
 
+function dropNextPurchaseResponse(api) {
+  const interceptorId = api.interceptors.response.use((response) => {
+    if (response.config.url !== '/shop/buy') return response;
+    api.interceptors.response.eject(interceptorId);
+    throw new Error('connection reset');
+  });
+}
+
 describe('shop', () => {
   test('restyles the app with a bought theme', async () => {
     await renderRewards(server, { route: '/themes', coins: 80 });
@@ -81,11 +89,7 @@ describe('shop', () => {
 
   test('charges once when a purchase is retried after its response was lost', async () => {
     const { api, readUser } = await renderRewards(server, { route: '/shop?kind=petFood', coins: 100 });
-    const interceptorId = api.interceptors.response.use((response) => {
-      if (response.config.url !== '/shop/buy') return response;
-      api.interceptors.response.eject(interceptorId);
-      throw new Error('connection reset');
-    });
+    dropNextPurchaseResponse(api);
 
     await pressButton('Buy for 10 coins');
     await screen.findByText(/Can’t reach Piaoji/);
@@ -93,6 +97,17 @@ describe('shop', () => {
 
     await screen.findByText('Yum! Thank you!');
     expect(await readUser()).toMatchObject({ coins: 90 });
+  });
+
+  test('hides the error of a purchase that is retried', async () => {
+    const { api } = await renderRewards(server, { route: '/shop?kind=petFood', coins: 100 });
+    dropNextPurchaseResponse(api);
+    await pressButton('Buy for 10 coins');
+    await screen.findByText(/Can’t reach Piaoji/);
+
+    await pressButton('Buy for 10 coins');
+
+    expect(screen.queryByText(/Can’t reach Piaoji/)).toBeNull();
   });
 
   test('takes the delivery details of bought goods and shows the order', async () => {

@@ -24,7 +24,7 @@ test('Rewards as a guest and as a new member', async ({ app, page, server }) => 
   await app.waitForText('Save your first invoice');
   await app.capture('rewards/new-member');
   await app.pressButton('Feed');
-  await app.waitForText('10 coins short.');
+  await app.waitForText('You need 10 more coins.');
   await app.capture('pet/low-balance');
   await app.pressButton('Close');
 
@@ -34,7 +34,7 @@ test('Rewards as a guest and as a new member', async ({ app, page, server }) => 
   await page.route(`${server.url}/referral`, (route) => route.abort());
   await captureRoute(app, '/referral', 'Try again', 'error');
   await app.navigate('/shop?kind=exportService');
-  await app.waitForText('200 coins short.');
+  await app.waitForText('You need 200 more coins.');
   await app.capture('rewards/shop-low-balance');
   await app.pressButton('Close');
   await app.setIsOnline(false);

@@ -10,7 +10,7 @@ import { getShade } from './shades.js';
 import { useRegionNames } from './useRegionNames.js';
 
 /** A district with its spending, which opens its invoices. `visits` is undefined for one that was never visited. */
-export function DistrictRow({ district, visits, hasCounty }) {
+export function DistrictRow({ district, visits, isSelected }) {
   const { t } = useTranslation('footprint');
   const theme = useTheme();
   const { formatMoney } = useFormatters();
@@ -21,7 +21,7 @@ export function DistrictRow({ district, visits, hasCounty }) {
     <ListRow
       leading={<ColorSwatch {...getShade(theme, visits?.count)} />}
       title={getName(district)}
-      subtitle={hasCounty ? `${getShortName(COUNTIES_BY_CODE[district.countyCode])} · ${visitText}` : visitText}
+      subtitle={isSelected ? `${getShortName(COUNTIES_BY_CODE[district.countyCode])} · ${visitText}` : visitText}
       trailing={
         visits && (
           <Text weight="600" isNumeric>
@@ -29,6 +29,7 @@ export function DistrictRow({ district, visits, hasCounty }) {
           </Text>
         )
       }
+      style={isSelected && { backgroundColor: theme.colors.accentTint }}
       onPress={visits && (() => router.navigate(`/footprint/${district.code}`))}
     />
   );

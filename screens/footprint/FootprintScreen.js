@@ -42,7 +42,7 @@ function FootprintMaps({ footprint }) {
 
   const selectedDistrict = districtCode && (
     <ListGroup>
-      <DistrictRow hasCounty district={DISTRICTS_BY_CODE[districtCode]} visits={visitsByDistrict[districtCode]} />
+      <DistrictRow isSelected district={DISTRICTS_BY_CODE[districtCode]} visits={visitsByDistrict[districtCode]} />
     </ListGroup>
   );
   const emptyBanner = Object.keys(visitsByDistrict).length === 0 && (

@@ -6,11 +6,12 @@ import { selectIsOnline } from '../../store/network.js';
 /** `runAction(thunk, onSuccess)` dispatches a thunk that needs the server, and shows its failure in a toast. */
 export function useServerAction() {
   const dispatch = useDispatch();
-  const { showError } = useToast();
+  const { showError, hideError } = useToast();
   const isOnline = useSelector(selectIsOnline);
   const [isRunning, setIsRunning] = useState(false);
 
   async function runAction(thunk, onSuccess) {
+    hideError();
     setIsRunning(true);
     await dispatch(thunk).then(onSuccess, showError);
     setIsRunning(false);

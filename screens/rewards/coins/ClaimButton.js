@@ -23,5 +23,5 @@ export function ClaimButton({ coins, claimThunk, isFullWidth, style }) {
 }
 
 const styles = StyleSheet.create({
-  pill: { maxWidth: '45%', paddingHorizontal: 14, borderRadius: RADII.pill },
+  pill: { maxWidth: '45%', borderRadius: RADII.pill },
 });

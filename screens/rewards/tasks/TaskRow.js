@@ -16,7 +16,6 @@ import { CoinAmount } from '../coins/CoinAmount.js';
 import { useLocalizer } from '../useLocalizer.js';
 import { TaskSheet } from './TaskSheet.js';
 
-const NO_BREAK_SPACE = '\u00A0';
 const KIND_STYLES = {
   invoice: { icon: 'scan-outline', tone: 'green' },
   referral: { icon: 'people-outline', tone: 'blue' },
@@ -24,7 +23,7 @@ const KIND_STYLES = {
   community: { icon: 'leaf-outline', tone: 'purple' },
 };
 
-function TaskLabels({ task: { kind, title, state, progress, target } }) {
+function TaskLabels({ task: { kind, title, state, progress, target, rewardCoins } }) {
   const { t } = useTranslation('rewards');
   const { formatNumber } = useFormatters();
   const localize = useLocalizer();
@@ -45,11 +44,18 @@ function TaskLabels({ task: { kind, title, state, progress, target } }) {
       : `${formatNumber(progress)}/${formatNumber(target)}`;
   return (
     <View style={styles.labels}>
-      <Text style={styles.heading}>
-        {localize(title)}
-        <Text variant="footnote" color="secondary">{`${NO_BREAK_SPACE}${progressText}`}</Text>
-      </Text>
-      <ProgressBar progress={progress / target} label={t('tasks.progress')} />
+      <Row gap={SPACING.sm}>
+        <Text style={styles.fill}>{localize(title)}</Text>
+        <CoinAmount amount={rewardCoins} />
+      </Row>
+      <Row gap={SPACING.sm}>
+        <View aria-hidden style={styles.fill}>
+          <ProgressBar progress={progress / target} />
+        </View>
+        <Text variant="caption" color="secondary" align="right" style={styles.progress}>
+          {progressText}
+        </Text>
+      </Row>
     </View>
   );
 }
@@ -63,11 +69,6 @@ export function TaskRow({ task, titles }) {
       <Touchable onPress={() => setIsSheetOpen(true)} style={styles.summary}>
         <IconTile {...(CATEGORY_STYLES[category] ?? KIND_STYLES[kind])} />
         <TaskLabels task={task} />
-        {state === 'open' && (
-          <View style={styles.reward}>
-            <CoinAmount amount={rewardCoins} />
-          </View>
-        )}
         {state === 'claimed' && <Icon name="checkmark-circle" size={22} color="outline" />}
       </Touchable>
       {state === 'done' && <ClaimButton coins={rewardCoins} claimThunk={claimTask(id)} style={styles.claimButton} />}
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   labels: { flex: 1, gap: 2 },
-  heading: { marginBottom: 2 },
-  reward: { alignItems: 'flex-end', minWidth: 52 },
+  fill: { flex: 1 },
+  progress: { minWidth: 56 },
   claimButton: { marginLeft: -SPACING.sm, marginRight: SPACING.md },
 });
