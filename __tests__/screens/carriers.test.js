@@ -151,6 +151,22 @@ test('shows progress in the row of a carrier whose status is being checked', asy
   expect(await screen.findByText('Checking…')).toBeOnTheScreen();
 });
 
+test('stays on Carriers when a link is confirmed after its form was left', async () => {
+  const { network, webPage } = await renderCarriers();
+  await submitCardForm();
+  await waitForMinistryPage(webPage);
+  await act(() => network.setIsOnline(false));
+  await completeMinistryPage(webPage);
+  await screen.findByRole('button', { name: 'Try again' });
+  await act(() => network.setIsOnline(true));
+  await pressButton('Back');
+
+  await pressButton('Try again');
+  await screen.findByText('Commute is linked');
+
+  expect(screen.getByRole('heading', { name: 'Carriers' })).toBeOnTheScreen();
+});
+
 test('asks before it discards a form whose verification code was not entered', async () => {
   await renderCarriers({ deviceVerifyCode: null });
   await submitCardForm();

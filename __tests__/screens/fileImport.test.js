@@ -107,7 +107,7 @@ test("says that a guest's imported invoice has not been compared with the cloud 
 
   await restart(`/invoice/${DRAW.id}_AB10000002`);
 
-  expect(await screen.findByText(/could still hold a cloud-exclusive one/)).toBeOnTheScreen();
+  expect(await screen.findByText(/could still win a cloud-exclusive one/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -4,10 +4,10 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { FormField } from '../../components/FormField.js';
-import { goBack } from '../../components/navigation.js';
 import { Screen } from '../../components/Screen.js';
 import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { debitAccountSchema } from '../../domain/bills/debitAccount.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useAddBankAccountMutation } from '../../store/bills/api.js';
 import { AvailabilityBanner } from './AvailabilityBanner.js';
@@ -17,6 +17,7 @@ import { useBillPayAvailability } from './useBillPayAvailability.js';
 function BankAccountForm() {
   const { t } = useTranslation('bills');
   const { isAvailable } = useBillPayAvailability();
+  const closeScreen = useCloseScreen();
   const [addBankAccount] = useAddBankAccountMutation();
   const { control, submit, isSubmitting } = useSchemaForm({
     schema: debitAccountSchema,
@@ -24,7 +25,7 @@ function BankAccountForm() {
     fieldsByErrorCode: { BANK_ACCOUNT_EXISTS: 'accountNumber', BANK_ACCOUNT_REJECTED: 'accountNumber' },
     async onSubmit(account) {
       await addBankAccount(account).unwrap();
-      goBack();
+      closeScreen();
     },
   });
 

@@ -10,13 +10,13 @@ import { Button } from '../../components/Button.js';
 import { DiscardGuard } from '../../components/DiscardGuard.js';
 import { FormField } from '../../components/FormField.js';
 import { IconButton } from '../../components/IconButton.js';
-import { goBack } from '../../components/navigation.js';
 import { Screen } from '../../components/Screen.js';
 import { SectionHeader } from '../../components/SectionHeader.js';
 import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { DEFAULT_CARD_COLOR } from '../../constants/cardColors.js';
 import { LATIN_KEYBOARD_TYPE } from '../../constants/keyboard.js';
 import { cardFormSchema, getScannedCardFields, SYMBOLOGIES } from '../../domain/memberCards.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToast } from '../../hooks/useToast.js';
 import { selectMemberCard } from '../../store/cards/selectors.js';
@@ -32,6 +32,7 @@ function CardForm({ card = NEW_CARD }) {
   const { t } = useTranslation('cards');
   const dispatch = useDispatch();
   const { showMessage } = useToast();
+  const closeScreen = useCloseScreen();
   const [isScanning, setIsScanning] = useState(false);
   const { control, getValues, setFocus, setValue, trigger, submit, isSubmitting } = useSchemaForm({
     schema: cardFormSchema,
@@ -40,7 +41,7 @@ function CardForm({ card = NEW_CARD }) {
     async onSubmit({ exactNumber, ...fields }) {
       await dispatch(saveMemberCard({ ...card, ...fields }));
       showMessage(t('form.saved'));
-      goBack();
+      closeScreen();
     },
   });
   const { field: symbologyField } = useController({ control, name: 'symbology' });

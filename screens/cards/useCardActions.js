@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { goBack } from '../../components/navigation.js';
 import { useServices } from '../../contexts/ServicesContext.js';
 import { PNG_MIME_TYPE } from '../../domain/media.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useCopyText } from '../../hooks/useCopyText.js';
 import { useToast } from '../../hooks/useToast.js';
 import { deleteMemberCard, saveMemberCard, setWidgetCard } from '../../store/cards/thunks.js';
@@ -16,6 +16,7 @@ export function useCardActions(card, imageRef) {
   const dispatch = useDispatch();
   const { viewCapture } = useServices();
   const { showError, showUndo } = useToast();
+  const closeScreen = useCloseScreen();
   const copyText = useCopyText();
   const [isSharing, setIsSharing] = useState(false);
 
@@ -36,7 +37,7 @@ export function useCardActions(card, imageRef) {
 
   async function deleteCard() {
     await dispatch(deleteMemberCard(card.id));
-    goBack();
+    closeScreen();
     showUndo(t('deleted'), () => dispatch(saveMemberCard(card)).catch(showError));
   }
 

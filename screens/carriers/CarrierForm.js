@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.js';
 import { CODE_INPUT_PROPS } from '../../constants/keyboard.js';
 import { carrierSchema } from '../../domain/carrier/carrierSchema.js';
 import { CARD_TYPES_BY_KIND } from '../../domain/carrier/carrierTypes.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { selectIsOnline } from '../../store/network.js';
 import { LinkOverlays } from './LinkOverlays.js';
@@ -51,10 +52,11 @@ function CardTypeSelector({ control, cardTypes }) {
 }
 
 /** @param initialValues The fields that a bill scan or an NFC tap has read. */
-export function CarrierForm({ kind, initialValues, barcode, billId, onLinked }) {
+export function CarrierForm({ kind, initialValues, barcode, billId }) {
   const { t } = useTranslation('carriers');
   const isOnline = useSelector(selectIsOnline);
-  const flow = useLinkFlow(onLinked);
+  const closeScreen = useCloseScreen();
+  const flow = useLinkFlow(closeScreen);
   const cardTypes = CARD_TYPES_BY_KIND[kind] ?? [];
   const { control, reset, submit, isSubmitting } = useSchemaForm({
     schema: carrierSchema,

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { goBack } from '../../components/navigation.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { useIsPlatformAvailable } from '../barcode/useIsPlatformAvailable.js';
@@ -33,9 +32,7 @@ function LinkSteps({ method, barcode, billId }) {
     );
   }
   const kind = method === 'nfc' ? 'transitCard' : method;
-  return (
-    <CarrierForm kind={kind} initialValues={initialValues ?? {}} barcode={barcode} billId={billId} onLinked={goBack} />
-  );
+  return <CarrierForm kind={kind} initialValues={initialValues ?? {}} barcode={barcode} billId={billId} />;
 }
 
 function LinkUnavailable() {
