@@ -2,6 +2,9 @@ import { api } from '../api.js';
 
 export const PRIZE_ACCOUNT_URL = '/prize-account';
 
-export const prizeAccountApi = api.injectEndpoints({
-  endpoints: (build) => ({ getPrizeAccount: build.query({ query: () => ({ url: PRIZE_ACCOUNT_URL }) }) }),
+export const prizeAccountApi = api.enhanceEndpoints({ addTagTypes: ['MobileBarcode'] }).injectEndpoints({
+  endpoints: (build) => ({
+    // The account belongs to a mobile barcode, and is pending again under another one.
+    getPrizeAccount: build.query({ query: () => ({ url: PRIZE_ACCOUNT_URL }), providesTags: ['MobileBarcode'] }),
+  }),
 });
