@@ -21,6 +21,7 @@ export function DistrictRow({ district, visits, isSelected }) {
     <ListRow
       leading={<ColorSwatch {...getShade(theme, visits?.count)} />}
       title={getName(district)}
+      lineCount={1}
       subtitle={isSelected ? `${getShortName(COUNTIES_BY_CODE[district.countyCode])} · ${visitText}` : visitText}
       trailing={
         visits && (
