@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { goBack } from '../components/navigation.js';
+import { goBack } from './navigation.js';
 
 /** Returns a `goBack` for the end of a request: it closes no other screen if the user has already left this one. */
 export function useCloseScreen() {
