@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { DiscardGuard } from '../../components/DiscardGuard.js';
-import { goBack } from '../../components/navigation.js';
 import { passwordChangeSchema } from '../../domain/accounts.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToast } from '../../hooks/useToast.js';
 import { changePassword } from '../../store/session/credentials.js';
@@ -13,6 +13,7 @@ import { CredentialScreen } from './CredentialScreen.js';
 function ChangePasswordForm() {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useToast();
   const form = useSchemaForm({
     schema: passwordChangeSchema,
@@ -21,7 +22,7 @@ function ChangePasswordForm() {
     async onSubmit(passwords) {
       await dispatch(changePassword(passwords));
       showMessage(t('changePassword.done'));
-      goBack();
+      closeScreen();
     },
   });
 

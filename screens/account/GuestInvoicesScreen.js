@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { goBack } from '../../components/navigation.js';
 import { Screen } from '../../components/Screen.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useToast } from '../../hooks/useToast.js';
 import { adoptGuestData } from '../../store/account/thunks.js';
 import { AccountGate } from './AccountGate.js';
@@ -14,19 +14,20 @@ import { useGuestInvoiceCount } from './useGuestInvoiceCount.js';
 function GuestInvoicesOffer() {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
+  const closeScreen = useCloseScreen();
   const { showMessage } = useToast();
   const count = useGuestInvoiceCount();
   const [moveInvoices, isMoving] = useAsyncAction(async () => {
     await dispatch(adoptGuestData());
     showMessage(t('guestInvoices.done', { count }));
-    goBack();
+    closeScreen();
   });
   if (count === 0) return <Redirect href="/account" />;
 
   const footer = (
     <>
       <Button label={t('guestInvoices.accept')} isLoading={isMoving} isDisabled={!count} onPress={moveInvoices} />
-      <Button variant="text" label={t('guestInvoices.decline')} isDisabled={isMoving} onPress={goBack} />
+      <Button variant="text" label={t('guestInvoices.decline')} isDisabled={isMoving} onPress={closeScreen} />
     </>
   );
   return (

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
-import { goBack } from '../../components/navigation.js';
 import { Screen } from '../../components/Screen.js';
+import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useInvoice } from '../../hooks/useInvoice.js';
 import { useToast } from '../../hooks/useToast.js';
 import { deleteInvoice, restoreInvoice } from '../../store/invoices/thunks.js';
@@ -22,6 +22,7 @@ const CORRECTABLE_SOURCES = ['manual', 'ocr'];
 export function InvoiceDetailScreen() {
   const { t } = useTranslation('invoice');
   const dispatch = useDispatch();
+  const closeScreen = useCloseScreen();
   const { showUndo, showError, showMessage } = useToast();
   const { invoice: storedInvoice, status, retry } = useInvoice(useLocalSearchParams().id);
   const [invoiceToCorrect, setInvoiceToCorrect] = useState(null);
@@ -33,7 +34,7 @@ export function InvoiceDetailScreen() {
     setIsDeleting(true);
     try {
       await dispatch(deleteInvoice(invoice.id));
-      goBack();
+      closeScreen();
       showUndo(t('deleted'), () => dispatch(restoreInvoice(invoice)).catch(showError));
     } catch (error) {
       setIsDeleting(false);
