@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { DiscardGuard } from '../../components/DiscardGuard.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { passwordChangeSchema } from '../../domain/accounts.js';
-import { useCloseScreen } from '../../hooks/useCloseScreen.js';
 import { useSchemaForm } from '../../hooks/useSchemaForm.js';
 import { useToast } from '../../hooks/useToast.js';
 import { changePassword } from '../../store/session/credentials.js';

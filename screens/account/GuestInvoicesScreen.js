@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Screen } from '../../components/Screen.js';
-import { useCloseScreen } from '../../hooks/useCloseScreen.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useToast } from '../../hooks/useToast.js';
 import { adoptGuestData } from '../../store/account/thunks.js';
 import { AccountGate } from './AccountGate.js';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
-import { useCloseScreen } from '../../hooks/useCloseScreen.js';
+import { useCloseScreen } from '../../components/useCloseScreen.js';
 import { useInvoice } from '../../hooks/useInvoice.js';
 import { useToast } from '../../hooks/useToast.js';
 import { deleteInvoice, restoreInvoice } from '../../store/invoices/thunks.js';
