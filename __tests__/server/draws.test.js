@@ -41,6 +41,10 @@ describe('without an AppID', () => {
     expect(await refreshAndGetDraws()).toEqual([LATEST_DRAW, PREVIOUS_DRAW]);
   });
 
+  test('serves every draw for an empty since', async () => {
+    expect(await refreshAndGetDraws('/periods?since=')).toEqual(expect.arrayContaining(DRAWS));
+  });
+
   test('serves draws since a period, including those that only the archive has', async () => {
     expect(await refreshAndGetDraws(`/periods?since=${DRAWS[6].id}`)).toEqual(DRAWS.slice(0, 7));
   });

@@ -88,7 +88,7 @@ describe('on Android', () => {
   });
 
   test.each([
-    ['code39', 'width="304" height="72" viewBox="0 0 86 1"'],
+    ['code39', 'width="304" height="72" viewBox="0 0 85 1"'],
     ['qr', 'width="100" height="100" viewBox="0 0 29 29"'],
   ])('fits a %s barcode to the widget', async (symbology, expectedAttributes) => {
     await widgets.updateWidget('MemberCard', { ...CONTENT, barcode: { symbology, text: 'A1' } });

@@ -85,6 +85,6 @@ test.describe('without an AppID', () => {
     await app.capture('carriers/no-app-id');
     await app.navigate('/carriers/link?kind=utility');
     await app.waitForText('Linking isn’t available');
-  await app.capture('carriers/no-app-id-link');
+    await app.capture('carriers/no-app-id-link');
   });
 });

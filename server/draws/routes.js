@@ -26,7 +26,7 @@ export default async function registerDrawRoutes(app) {
       config: { isPublic: true, rateLimit: false },
       schema: {
         summary: 'Get the draws from the period `since` (inclusive; all by default), newest first',
-        querystring: z.object({ since: drawPeriodSchema.shape.id.optional() }),
+        querystring: z.object({ since: drawPeriodSchema.shape.id.or(z.literal('')).optional() }),
         response,
       },
     },

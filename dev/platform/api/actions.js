@@ -63,13 +63,11 @@ function listLinkedCarriers({ signature, ...signedParameters }, { api }) {
   const sortedParameters = new URLSearchParams(signedParameters);
   sortedParameters.sort();
   if (signature !== hashWithApiKey([...sortedParameters].map((pair) => pair.join('=')).join('&'))) return { code: 954 };
-  const carriers = api
-    .getAccount(signedParameters.cardNo)
-    .carriers.map(({ cardType, hiddenId, name }) => ({
-      carrierType: cardType,
-      carrierId2: hiddenId,
-      carrierName: name,
-    }));
+  const carriers = api.getAccount(signedParameters.cardNo).carriers.map(({ cardType, hiddenId, name }) => ({
+    carrierType: cardType,
+    carrierId2: hiddenId,
+    carrierName: name,
+  }));
   return { hashSerial: hashWithApiKey(signedParameters.serial), carriers };
 }
 
