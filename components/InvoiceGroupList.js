@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACING } from '../constants/layout.js';
+import { useCarrierLabels } from '../hooks/useCarrierLabels.js';
 import { useToday } from '../hooks/useToday.js';
 import { InvoiceRow } from './InvoiceRow.js';
 import { ListGroupItem } from './ListGroup.js';
@@ -34,6 +35,7 @@ function buildListItems(groups) {
  */
 export function InvoiceGroupList({ ref, groups, getHeading, rowProps, header, emptyState, onRefresh }) {
   const today = useToday();
+  const carrierLabels = useCarrierLabels();
   const listItems = useMemo(() => buildListItems(groups), [groups]);
 
   function renderItem({ item }) {
@@ -41,7 +43,12 @@ export function InvoiceGroupList({ ref, groups, getHeading, rowProps, header, em
       return <SectionHeader {...getHeading(item.invoices, item.key)} style={styles.heading} />;
     return (
       <ListGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <InvoiceRow invoice={item.invoice} today={today} {...rowProps} />
+        <InvoiceRow
+          invoice={item.invoice}
+          carrierLabel={carrierLabels.get(item.invoice.carrierId)}
+          today={today}
+          {...rowProps}
+        />
       </ListGroupItem>
     );
   }

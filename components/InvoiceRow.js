@@ -31,7 +31,7 @@ function listItemNames({ items }, query = '') {
  * @param hasDate Shows the date, in a list that is not grouped by day.
  * @param query The search that found the invoice.
  */
-export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today, hasDate, query }) {
+export const InvoiceRow = memo(function InvoiceRowContent({ invoice, carrierLabel, today, hasDate, query }) {
   const { t } = useTranslation('invoice');
   const { formatDate, formatInvoiceNumber, formatMoney } = useFormatters();
   const { storeName, category } = useSelector((state) => selectSellerResolver(state)(invoice), shallowEqual);
@@ -39,7 +39,7 @@ export const InvoiceRow = memo(function InvoiceRowContent({ invoice, today, hasD
   const itemNames = listItemNames(invoice, query);
   const details = compact([
     hasDate && invoice.date && formatDate(invoice.date),
-    invoice.carrierName,
+    carrierLabel ?? invoice.carrierName,
     itemNames.join(t('common:listSeparator')) || invoice.note,
   ]);
   const fallbackDetail = storeName ? number : t(`sources.${invoice.source}`);

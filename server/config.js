@@ -11,7 +11,12 @@ const DEPENDENCIES = [
   ['SMTP_URL', 'MAIL_FROM'],
 ];
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+const SECURE_URL_PATTERN = /^(https:|http:\/\/(localhost|127\.0\.0\.1)(:\d+)?(\/|$))/;
+
+const httpUrlSchema = z
+  .url()
+  .regex(SECURE_URL_PATTERN, 'must start with https://, except on localhost')
+  .transform((url) => url.replace(/\/+$/, ''));
 const listSchema = z.string().transform((text) => text.split(',').map((entry) => entry.trim()));
 
 const environmentSchema = z

@@ -8,6 +8,7 @@ import { EASY_CARD, PHONE_ACCOUNT, registerCarrierSession } from '../support/car
 import { holdRequests } from '../support/holdRequests.js';
 import { fillField, pressButton } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.js';
+import { buildInvoice } from '../support/sampleInvoices.js';
 import { setUpServer } from '../support/setUpServer.js';
 
 const CARD_NUMBER = '9876543210';
@@ -93,6 +94,21 @@ test('renames a carrier', async () => {
   await pressButton('Save');
 
   expect(await screen.findByRole('button', { name: /^Commute/ })).toBeOnTheScreen();
+});
+
+test('shows a carrier’s current label on its earlier invoices', async () => {
+  const session = await registerCarrierSession(server, { carriers: [EASY_CARD] });
+  const { carriers } = await server.sendRequest('GET', '/carriers', session);
+  const { id: carrierId } = carriers.at(-1);
+  await server.sendRequest('PATCH', `/carriers/${carrierId}`, { token: session.token, body: { label: 'Commute' } });
+
+  await renderApp({
+    server,
+    session,
+    invoices: [buildInvoice({ source: 'carrier', carrierId, carrierName: 'EasyCard' })],
+  });
+
+  expect(await screen.findByText('Commute')).toBeOnTheScreen();
 });
 
 describe('deleting a carrier', () => {

@@ -126,6 +126,22 @@ describe('paying twice', () => {
     expect(body.code).toBe('BILL_ALREADY_PAID');
   });
 
+  test.each([
+    ['fix the amount', 386, { code: 'BILL_ALREADY_PAID' }],
+    ['let the payer choose the amount', 0, { status: 'paid' }],
+  ])(
+    'answers undated barcodes that %s (%i), a month after their payment, with %j',
+    async (_description, amount, expected) => {
+      // ROC year 199 is printed as the placeholder 991231.
+      const barcodes = buildBillBarcodes({ reference: '12345678', dueDate: '2110-12-31', amount });
+      const bill = { source: 'scan', billType: 'water', barcodes, amount: 386 };
+      await payer.payBill({ bill });
+      await server.db.query("update bill_payments set settled_at = now() - interval '1 month'");
+
+      expect((await payer.payBill({ bill })).body).toMatchObject(expected);
+    },
+  );
+
   test('pays next month’s bill with the same reference', async () => {
     await payer.payBill({ bill: buildTypedBill('creditCard', { dueDate: '2027-01-20' }) });
 

@@ -16,6 +16,7 @@ test.each([
   ['TRUST_PROXY', { TRUST_PROXY: 'true' }],
   ['ENCRYPTION_KEY', { ENCRYPTION_KEY: 'c2hvcnQ=' }],
   ['ENCRYPTION_KEY', { PLATFORM_APP_ID: 'id', PLATFORM_API_KEY: 'key' }],
+  ['PLATFORM_API_URL', { PLATFORM_API_URL: 'http://platform.example' }],
   ['MAIL_FROM', { SMTP_URL: 'smtp://127.0.0.1' }],
   ['BILL_GATEWAY_KEY', { BILL_GATEWAY_URL: 'http://127.0.0.1' }],
 ])('names %s when given %j', (name, environment) => {

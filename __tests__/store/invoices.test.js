@@ -121,6 +121,12 @@ describe('correctInvoice', () => {
     ]);
   });
 
+  test('makes an invoice with a corrected number a typed one', async () => {
+    await store.dispatch(correctInvoice(invoice.id, buildDraft({ number: 'AB12345670', source: 'ocr' })));
+
+    expect(await store.readAllInvoices()).toMatchObject([{ source: 'manual' }]);
+  });
+
   test('moves the invoice to the period of a corrected date', async () => {
     await store.dispatch(correctInvoice(invoice.id, buildDraft({ date: '2026-08-05' })));
 

@@ -17,16 +17,24 @@ function pickByRank(first, second, getRank) {
   return index === -1 || firstRank[index] > secondRank[index] ? first : second;
 }
 
-/** The latest edit wins; without an edit, a value beats a gap and the earlier creation beats the later. */
+/**
+ * The latest edit wins. Without an edit, a value beats a gap, an amount beats a typed 0, which would make a win
+ * ineligible, and the earlier creation beats the later.
+ */
 function getFieldRank(invoice, field) {
   const editTime = invoice.editTimes[field] ?? '';
   const creationRank = editTime ? 0 : -Date.parse(invoice.createdAt);
-  return [editTime, hasValue(invoice[field]), creationRank, JSON.stringify(invoice[field])];
+  return [editTime, hasValue(invoice[field]), invoice[field] !== 0, creationRank, JSON.stringify(invoice[field])];
 }
 
 function mergeField(first, second, field) {
   if (first[field] === second[field]) return first[field];
   return pickByRank(first, second, (invoice) => getFieldRank(invoice, field))[field];
+}
+
+/** A flag stays set, unless it was cleared; see resolveMaskedInvoices.js. */
+function mergeFlag(first, second, field) {
+  return pickByRank(first, second, (invoice) => [invoice.editTimes[field] ?? '', invoice[field]])[field];
 }
 
 function getItemsRank(invoice) {
@@ -80,6 +88,6 @@ export function mergeInvoices(first, second) {
     editTimes,
   };
   for (const field of [...EDITABLE_FIELDS, ...READ_ONLY_FIELDS]) merged[field] = mergeField(first, second, field);
-  for (const field of FLAG_FIELDS) merged[field] = first[field] || second[field];
+  for (const field of FLAG_FIELDS) merged[field] = mergeFlag(first, second, field);
   return isEqual(merged, first) ? first : merged;
 }

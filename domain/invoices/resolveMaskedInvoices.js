@@ -1,6 +1,7 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 import { isCloudInvoice } from '../claims.js';
 import { isMaskedNumber } from '../prizes.js';
+import { MASK_FLAGS } from './schema.js';
 
 const UNMASKED_LENGTH = 7;
 
@@ -27,19 +28,36 @@ function findUnmaskedInvoice(maskedInvoice, sameMaskInvoices, listedIds) {
 }
 
 /**
+ * Clears the flags that a masked invoice once set on the stored copy of `invoice`, when one import lists both: they are
+ * then two invoices. The edit time makes the cleared flag win a merge.
+ */
+function clearMistakenFlags(invoice, storedInvoice, maskedInvoice) {
+  const mistakenFlags = MASK_FLAGS.filter((flag) => storedInvoice?.[flag] && maskedInvoice?.[flag] && !invoice[flag]);
+  const clearTimes = Object.fromEntries(mistakenFlags.map((flag) => [flag, invoice.createdAt]));
+  return { ...invoice, editTimes: { ...invoice.editTimes, ...clearTimes } };
+}
+
+/**
  * Replaces each masked invoice of an import that has an unmasked copy with that copy, flagged, and its own tombstone.
  *
  * @param storedInvoices Must include every stored invoice with the date and seller of a masked one.
  */
 export function resolveMaskedInvoices(storedInvoices, listedInvoices) {
-  if (!listedInvoices.some(({ number }) => isMaskedNumber(number))) return listedInvoices;
+  const maskedInvoices = listedInvoices.filter(({ number }) => isMaskedNumber(number));
+  if (maskedInvoices.length === 0) return listedInvoices;
+  const maskedByMaskKey = keyBy(maskedInvoices, getMaskKey);
   const storedByMaskKey = groupBy(storedInvoices, getMaskKey);
   const listedIds = new Set(listedInvoices.map(({ id }) => id));
 
   return listedInvoices.flatMap((invoice) => {
     const { number, isVoid, isDonated, createdAt } = invoice;
-    const unmaskedInvoice =
-      isMaskedNumber(number) && findUnmaskedInvoice(invoice, storedByMaskKey[getMaskKey(invoice)] ?? [], listedIds);
+    const maskKey = getMaskKey(invoice);
+    const sameMaskInvoices = storedByMaskKey[maskKey] ?? [];
+    if (!isMaskedNumber(number)) {
+      const storedInvoice = sameMaskInvoices.find(({ id }) => id === invoice.id);
+      return [clearMistakenFlags(invoice, storedInvoice, maskedByMaskKey[maskKey])];
+    }
+    const unmaskedInvoice = findUnmaskedInvoice(invoice, sameMaskInvoices, listedIds);
     if (!unmaskedInvoice) return [invoice];
     return [
       { ...unmaskedInvoice, isVoid, isDonated },

@@ -27,6 +27,9 @@ export const EDITABLE_FIELDS = [
   'deletedAt',
 ];
 
+/** Flags that a masked listing can set on the wrong invoice, and a later listing can clear. */
+export const MASK_FLAGS = ['isVoid', 'isDonated'];
+
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH, 'NOTE_TOO_LONG');
 export const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH, 'STORE_NAME_TOO_LONG');
 export const categorySchema = z.enum(CATEGORIES);
@@ -74,7 +77,7 @@ export const invoiceSchema = z
     createdAt: timestampSchema.optional(),
     updatedAt: timestampSchema.optional(),
     deletedAt: timestampSchema.nullish(),
-    editTimes: z.partialRecord(z.enum(EDITABLE_FIELDS), timestampSchema).optional(),
+    editTimes: z.partialRecord(z.enum([...EDITABLE_FIELDS, ...MASK_FLAGS]), timestampSchema).optional(),
   })
   .refine(({ periodId, date }) => Boolean(periodId || date), { path: ['periodId'], error: 'PERIOD_REQUIRED' })
   .refine(({ periodId, date }) => !periodId || !date || getPeriodId(date) === periodId, {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { DetailRow } from '../../components/DetailRow.js';
 import { ListGroup } from '../../components/ListGroup.js';
+import { useCarrierLabels } from '../../hooks/useCarrierLabels.js';
 import { useToast } from '../../hooks/useToast.js';
 import { editInvoice } from '../../store/invoices/thunks.js';
 import { selectRecord } from '../../store/records/slice.js';
@@ -28,6 +29,7 @@ export function InvoiceFacts({ invoice }) {
   const { showError } = useToast();
   const { storeName, category } = useSelector(selectSellerResolver)(invoice);
   const editSeller = useSellerEditor(invoice);
+  const carrierName = useCarrierLabels().get(invoice.carrierId) ?? invoice.carrierName;
   const [openSheet, setOpenSheet] = useState(null);
 
   function selectCategory(selectedCategory) {
@@ -57,7 +59,7 @@ export function InvoiceFacts({ invoice }) {
         />
         {invoice.buyerId && <DetailRow isMonospace label={t('buyerId')} value={invoice.buyerId} />}
         {invoice.randomCode && <DetailRow isMonospace label={t('randomCode')} value={invoice.randomCode} />}
-        <DetailRow label={t('carrier')} value={invoice.carrierName ?? t(`sources.${invoice.source}`)} />
+        <DetailRow label={t('carrier')} value={carrierName ?? t(`sources.${invoice.source}`)} />
       </ListGroup>
       <StoreNameSheet
         isVisible={openSheet === 'storeName'}

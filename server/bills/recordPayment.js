@@ -1,3 +1,4 @@
+import { parseBillBarcodes } from '../../domain/bills/billBarcodes.js';
 import { summarizeBill } from '../../domain/bills/billSchema.js';
 import { ApiError } from '../core/errors.js';
 import { lockMembers } from '../users/lockMembers.js';
@@ -5,16 +6,25 @@ import { lockMembers } from '../users/lockMembers.js';
 // A reference can repeat on every monthly bill, and a barcode's due date can be some days after the printed one.
 const SAME_BILL_DAY_COUNT = 14;
 const SAME_TOP_UP_INTERVAL = '10 minutes';
+// Barcodes without a due date may hold no year, and repeat on an annual bill.
+const SAME_BARCODES_INTERVAL = '11 months';
 
-/** Two payments with one reference are for the same bill when their due dates, or else their times, are close. */
-async function rejectDuplicate(client, userId, { billType, reference, dueDate }) {
+/** Returns the barcodes of a scanned bill, or null when they can be used again: for a top-up or a chosen amount. */
+function getIdentifyingBarcodes(billType, { barcodes }) {
+  return barcodes && billType !== 'tollTag' && parseBillBarcodes(barcodes).amount > 0 ? barcodes : null;
+}
+
+/** Two payments with one reference are for the same bill when their barcodes are equal, or their dates close. */
+async function rejectDuplicate(client, userId, { billType, reference, dueDate, details }) {
   const undatedInterval = billType === 'tollTag' ? SAME_TOP_UP_INTERVAL : `${SAME_BILL_DAY_COUNT} days`;
+  const barcodes = getIdentifyingBarcodes(billType, details);
   // A barcode pads the reference with zeros.
   const duplicate = await client.queryRow(
     `select id, status from bill_payments
      where user_id = $1 and ltrim(reference, '0') = ltrim($2, '0') and status <> 'failed'
-       and coalesce(abs(due_date - $3::date) <= $4, status = 'submitted' or settled_at > now() - $5::interval)`,
-    [userId, reference, dueDate, SAME_BILL_DAY_COUNT, undatedInterval],
+       and (coalesce(abs(due_date - $3::date) <= $4, status = 'submitted' or settled_at > now() - $5::interval)
+         or (details->'barcodes' ?& $6::text[] and settled_at > now() - $7::interval))`,
+    [userId, reference, dueDate, SAME_BILL_DAY_COUNT, undatedInterval, barcodes, SAME_BARCODES_INTERVAL],
   );
   if (!duplicate) return;
   const paidCode = billType === 'tollTag' && !dueDate ? 'TOP_UP_TOO_SOON' : 'BILL_ALREADY_PAID';
@@ -31,7 +41,7 @@ export async function recordPayment(client, userId, { bankAccountId, bill }) {
     [userId, bankAccountId],
   );
   if (!account) throw new ApiError(404, 'BANK_ACCOUNT_NOT_FOUND', 'no bank account has this bankAccountId');
-  await rejectDuplicate(client, userId, { billType, reference, dueDate });
+  await rejectDuplicate(client, userId, { billType, reference, dueDate, details });
 
   return client.queryRow(
     `insert into bill_payments

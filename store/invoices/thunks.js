@@ -77,7 +77,8 @@ export function editInvoice(invoiceId, changes) {
 }
 
 /**
- * Replaces the fields that `draft` has. A new number or period deletes the invoice and adds one with a new ID.
+ * Replaces the fields that `draft` has. A new number or period deletes the invoice and adds a typed one, which
+ * earns no reward a second time.
  * A claimed mark stays only if the prize does, that is, when only the letters change.
  * Resolves to `{ invoice, isDuplicate }`; `isDuplicate` means that the new ID was already stored.
  */
@@ -93,7 +94,7 @@ export function correctInvoice(invoiceId, draft) {
     await writeTombstone(transaction, stored);
     const fields = omit(corrected, NUMBER_SPECIFIC_FIELDS);
     const claimedAt = hasSameLotteryNumber(stored, corrected) ? stored.claimedAt : null;
-    return addInvoice(transaction, createInvoice({ ...fields, claimedAt }, transaction.now));
+    return addInvoice(transaction, createInvoice({ ...fields, claimedAt, source: 'manual' }, transaction.now));
   });
 }
 

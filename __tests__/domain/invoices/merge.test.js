@@ -98,7 +98,13 @@ test('a later scan blanks neither a note nor a claimed mark', () => {
 test('a second creation fills only the gaps of the first', () => {
   const second = buildInvoice({ amount: 99, sellerId: '22555003' }, DAY_2);
 
-  expect(mergeInvoices(buildInvoice({ amount: 0 }), second)).toMatchObject({ amount: 0, sellerId: '22555003' });
+  expect(mergeInvoices(buildInvoice({ amount: 45 }), second)).toMatchObject({ amount: 45, sellerId: '22555003' });
+});
+
+test('a scanned amount replaces a typed 0', () => {
+  const typed = buildInvoice({ source: 'manual', amount: 0 });
+
+  expect(mergeInvoices(typed, buildInvoice({ amount: 99 }, DAY_2)).amount).toBe(99);
 });
 
 test.each([

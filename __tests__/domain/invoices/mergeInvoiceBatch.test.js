@@ -1,4 +1,5 @@
 import { createInvoice } from '../../../domain/invoices/invoice.js';
+import { mergeInvoices } from '../../../domain/invoices/merge.js';
 import { mergeInvoiceBatch } from '../../../domain/invoices/mergeInvoiceBatch.js';
 import { resolveMaskedInvoices } from '../../../domain/invoices/resolveMaskedInvoices.js';
 
@@ -37,6 +38,27 @@ test.each([
   const { changedInvoices } = mergeListing(storedInvoices, incomingInvoices);
 
   expect(changedInvoices.filter(({ id }) => id !== masked.id)).toEqual([]);
+});
+
+describe('an invoice that a masked one has marked', () => {
+  const { changedInvoices: storedInvoices } = mergeListing([unmasked], [masked]);
+  const relisted = buildInvoice(unmasked.number, 3);
+
+  test('is valid again when one import lists both', () => {
+    const { changedInvoices } = mergeListing(storedInvoices, [masked, relisted]);
+
+    expect(changedInvoices).toMatchObject([{ id: unmasked.id, isVoid: false }]);
+  });
+
+  test('stays valid when it then meets a copy that is still marked', () => {
+    const [cleared] = mergeListing(storedInvoices, [masked, relisted]).changedInvoices;
+
+    expect(mergeInvoices({ ...unmasked, isVoid: true }, cleared).isVoid).toBe(false);
+  });
+
+  test('stays marked when the earlier file is imported again', () => {
+    expect(mergeListing(storedInvoices, [relisted]).changedInvoices).toEqual([]);
+  });
 });
 
 test('equal masked numbers with another date or seller are separate invoices', () => {
