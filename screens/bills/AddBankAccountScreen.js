@@ -44,6 +44,7 @@ function BankAccountForm() {
         label={t('accounts.number')}
         hint={t('accounts.numberHint')}
         keyboardType="number-pad"
+        autoComplete="off"
         isMonospace
       />
       <FormField
